@@ -1,0 +1,6 @@
+/** One upright video frame as packed 8-bit RGB. */
+export interface Frame {
+  data: Buffer;
+  width: number;
+  height: number;
+}

@@ -1,0 +1,2 @@
+export const FREE_DAILY_COACH_MESSAGES = 10;
+export const MAX_COACH_REPLY_LENGTH = 600;
