@@ -5,6 +5,8 @@ export const CLIP_DURATION_MS = 3000;
 export const MIN_CLIP_DURATION_MS = 2500;
 export const MAX_CLIP_DURATION_MS = 3500;
 export const MAX_CLIP_BYTES = 8 * 1024 * 1024;
+/** The number of frames that the check reads, and of stills that a reviewer sees. */
+export const CLIP_FRAME_COUNT = 3;
 
 /** The multipart fields that precede `file` in POST /clips. */
 export const clipUploadFieldsSchema = z.object({

@@ -1,0 +1,2 @@
+export { createMediaStorage } from "./createMediaStorage";
+export type { MediaStorage } from "./mediaStorage";

@@ -1,0 +1,2 @@
+export { encodeJpeg } from "./encodeJpeg";
+export { extractFrames } from "./extractFrames";

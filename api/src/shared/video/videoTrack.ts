@@ -1,0 +1,9 @@
+import { BufferSource, Input, MP4, QTFF, WEBM, type InputVideoTrack } from "mediabunny";
+
+/** Opens the primary video track of an MP4, QuickTime or WebM file. Throws if there is none. */
+export async function openVideoTrack(video: Buffer): Promise<InputVideoTrack> {
+  const input = new Input({ source: new BufferSource(video), formats: [MP4, QTFF, WEBM] });
+  const track = await input.getPrimaryVideoTrack();
+  if (!track) throw new Error("Input has no video track.");
+  return track;
+}
