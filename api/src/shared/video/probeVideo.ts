@@ -1,16 +1,16 @@
 import { EncodedPacketSink, type InputVideoTrack, type VideoCodec } from "mediabunny";
+import { isTruncatedMp4 } from "./isTruncatedMp4";
 import { openVideoTrack } from "./videoTrack";
 
 const SUPPORTED_CODECS: VideoCodec[] = ["avc", "hevc", "vp8", "vp9", "av1"];
-export const MAX_VIDEO_SIDE_PIXELS = 4096;
+const MAX_VIDEO_SIDE_PIXELS = 4096;
 /** 3.5 s at 240 frames per second is 840 frames. */
-export const MAX_VIDEO_FRAME_COUNT = 900;
+const MAX_VIDEO_FRAME_COUNT = 900;
 
 export class VideoLimitError extends Error {}
 
-export interface VideoMetadata {
+interface VideoMetadata {
   durationMs: number;
-  frameCount: number;
 }
 
 async function assertSupportedCodec(track: InputVideoTrack): Promise<void> {
@@ -28,17 +28,16 @@ async function assertResolutionLimit(track: InputVideoTrack): Promise<void> {
   }
 }
 
-/** The index of a truncated file still lists every packet, so only reading their data reveals the truncation. */
-async function assertReadablePackets(track: InputVideoTrack, expectedCount: number): Promise<void> {
-  let packetCount = 0;
-  let hasKeyframe = false;
-  for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, { verifyKeyPackets: true })) {
-    packetCount += 1;
-    hasKeyframe ||= packet.type === "key";
+async function assertFrameCountLimit(track: InputVideoTrack): Promise<void> {
+  const { packetCount } = await track.computePacketStats(MAX_VIDEO_FRAME_COUNT + 1);
+  if (packetCount > MAX_VIDEO_FRAME_COUNT) {
+    throw new VideoLimitError(`frame count must be at most ${MAX_VIDEO_FRAME_COUNT}`);
   }
-  if (packetCount < expectedCount)
-    throw new Error(`Video is truncated after ${packetCount} of ${expectedCount} frames.`);
-  if (!hasKeyframe) throw new Error("Video has no keyframe.");
+}
+
+async function assertKeyframeExists(track: InputVideoTrack): Promise<void> {
+  const keyframe = await new EncodedPacketSink(track).getFirstKeyPacket({ verifyKeyPackets: true });
+  if (!keyframe) throw new Error("Video has no keyframe.");
 }
 
 /**
@@ -46,18 +45,15 @@ async function assertReadablePackets(track: InputVideoTrack, expectedCount: numb
  * Throws VideoLimitError if it exceeds a limit, and another error if it is malformed.
  */
 export async function probeVideo(video: Buffer): Promise<VideoMetadata> {
+  if (isTruncatedMp4(video)) throw new Error("Input is truncated.");
   const track = await openVideoTrack(video);
   await assertSupportedCodec(track);
   await assertResolutionLimit(track);
-
-  const { packetCount: frameCount } = await track.computePacketStats(MAX_VIDEO_FRAME_COUNT + 1);
-  if (frameCount > MAX_VIDEO_FRAME_COUNT) {
-    throw new VideoLimitError(`frame count must be at most ${MAX_VIDEO_FRAME_COUNT}`);
-  }
-  await assertReadablePackets(track, frameCount);
+  await assertFrameCountLimit(track);
+  await assertKeyframeExists(track);
 
   // An edit list hides the frames that have negative timestamps.
   const startSeconds = Math.max(0, await track.getFirstTimestamp());
   const endSeconds = await track.computeDuration();
-  return { durationMs: Math.round((endSeconds - startSeconds) * 1000), frameCount };
+  return { durationMs: Math.round((endSeconds - startSeconds) * 1000) };
 }
