@@ -3,6 +3,7 @@ import { checkResultSchema } from "./checks";
 import { localDateSchema, timestampSchema } from "./dates";
 import { dishIdSchema, mealSlotSchema } from "./dishes";
 import { mealStatusSchema } from "./mealStatus";
+import type { ProblemCode } from "./problems";
 import { reviewStateSchema } from "./reviews";
 
 export const PLAN_DAY_COUNT = 7;
@@ -39,3 +40,9 @@ export const planEditSchema = z.object({
 export type PlanEdit = z.infer<typeof planEditSchema>;
 
 export const planEditsSchema = z.array(planEditSchema).max(MAX_PLAN_EDIT_COUNT);
+
+/** An element of `rejectedEdits` in a problem from PUT /plan. The edits that it does not list were applied. */
+export interface RejectedPlanEdit extends Pick<PlanEdit, "date" | "slot"> {
+  code: ProblemCode;
+  detail: string;
+}

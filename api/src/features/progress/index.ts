@@ -1,0 +1,3 @@
+export { createDaysReader } from "./readDays";
+export { createStreakReader } from "./readStreak";
+export { registerProgressRoutes } from "./router";

@@ -1,0 +1,3 @@
+export { users, type UserRow } from "./models";
+export { registerUserRoutes } from "./router";
+export { serializeSettings, serializeUser } from "./serializers";
