@@ -1,0 +1,3 @@
+export { purchases } from "./models";
+export type { PurchaseVerifier, VerifiedPurchase } from "./purchaseVerifier";
+export { registerPremiumRoutes } from "./router";
