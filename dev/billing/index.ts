@@ -1,0 +1,3 @@
+export { billing } from "./deviceTestStore";
+export { TestStoreControls } from "./TestStoreControls";
+export { TestStoreSheet } from "./TestStoreSheet";

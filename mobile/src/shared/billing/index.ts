@@ -1,0 +1,2 @@
+export { isSubscriptionActive } from "./billing";
+export type { Billing, BillingStatus, Product, PurchaseResult, SubscriptionState } from "./billing";
