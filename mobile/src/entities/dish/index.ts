@@ -1,0 +1,2 @@
+export { useDish, useDishesQuery, useDishImagePrefetch } from "./model/dishQueries";
+export { DishImage } from "./ui/DishImage";

@@ -1,0 +1,10 @@
+export { canChangeDish, canSubmitClip, getDisplayedStatus, type DisplayedMealStatus } from "./model/displayedStatus";
+export { findMeal, type Meal, type MealKey } from "./model/meal";
+export { findSyncedMeal, updateCachedMeal } from "./model/planCache";
+export { editPlan } from "./model/planEditStore";
+export { useMeal, usePlan, usePlanRangeQuery } from "./model/planQueries";
+export { syncPlanEdits } from "./model/syncPlanEdits";
+export { usePlanPolling } from "./model/usePlanPolling";
+export { usePlanSync } from "./model/usePlanSync";
+export { MEAL_STATUS_STYLES, MealStatusChip } from "./ui/MealStatusChip";
+export { RejectedEditsBanner } from "./ui/RejectedEditsBanner";

@@ -1,0 +1,2 @@
+export { completeOnboarding, expireSession, useSessionStore } from "./model/sessionStore";
+export { useSessionActions } from "./model/useSessionActions";

@@ -1,0 +1,2 @@
+export { CatalogScreen } from "./ui/CatalogScreen";
+export { PlanScreen } from "./ui/PlanScreen";

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { DishImage, useDish } from "@/entities/dish";
+import { MealStatusChip, type DisplayedMealStatus, type Meal } from "@/entities/meal";
+import { cameraColors, radius, spacing } from "@/shared/theme";
+import { Icon, Text } from "@/shared/ui";
+
+export function MealOverview({ meal, status }: { meal: Meal; status: DisplayedMealStatus }): ReactElement {
+  const { t } = useTranslation();
+  const dish = useDish(meal.dishId);
+  return (
+    <View style={styles.overview}>
+      <View>
+        <DishImage dish={dish} size={104} />
+        <View aria-hidden style={styles.imageLabel}>
+          <Text maxFontSizeMultiplier={1.4} style={styles.imageLabelText}>
+            {t("illustrative")}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.details}>
+        <View style={styles.slotRow}>
+          <Text variant="label" color="muted">
+            {t(`slots.${meal.slot}`)}
+          </Text>
+          <Icon name="chevron-forward" size={16} color="muted" />
+        </View>
+        <Text variant="heading">{dish?.name}</Text>
+        <View style={styles.statusRow}>
+          <MealStatusChip status={status} />
+          {dish && (
+            <Text variant="caption" color="muted">
+              {t("kcal", { value: dish.kcal })}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  imageLabel: {
+    position: "absolute",
+    bottom: 0,
+    start: 0,
+    paddingHorizontal: spacing.sm,
+    borderBottomStartRadius: radius.md,
+    borderTopEndRadius: radius.sm,
+    backgroundColor: cameraColors.control,
+  },
+  imageLabelText: { fontSize: 11, lineHeight: 16, color: cameraColors.foreground },
+  details: { flex: 1 },
+  slotRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  statusRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm, marginTop: spacing.sm },
+});

@@ -1,0 +1,2 @@
+export { monitorDeviceState, useIsForeground, useIsOnline } from "./deviceState";
+export { getPermissionState, usePermission, type PermissionAdapter, type PermissionState } from "./permissions";

@@ -1,0 +1,3 @@
+import type { PermissionAdapter } from "../device";
+
+export type Reminders = PermissionAdapter;

@@ -1,0 +1,4 @@
+export type { AppServices } from "./appServices";
+export { systemClock, type Clock } from "./clock";
+export { ServicesContext, useServices } from "./servicesContext";
+export { useCurrentTime } from "./useCurrentTime";

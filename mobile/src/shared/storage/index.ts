@@ -1,0 +1,1 @@
+export { accountStorage, createAccountStore, resetAccountData, subscribeToAccountReset } from "./accountStorage";

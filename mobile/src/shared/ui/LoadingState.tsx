@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { spacing, useTheme } from "../theme";
+
+export function LoadingState(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      accessible
+      aria-label={t("loading")}
+      size="large"
+      color={colors.brand}
+      style={styles.indicator}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  indicator: { flexGrow: 1, padding: spacing.xxl },
+});
