@@ -6,12 +6,7 @@ export const MAX_COACH_REPLY_LENGTH = 600;
 export const MAX_USER_MESSAGE_LENGTH = 1000;
 export const MAX_REPORT_NOTE_LENGTH = 500;
 export const COACH_PAGE_SIZE = 50;
-
-// PostgreSQL cannot store U+0000 in a text column.
-const storableTextSchema = z
-  .string()
-  .trim()
-  .refine(text => !text.includes("\0"), "must not contain U+0000");
+export const COACH_REPLY_TIMEOUT_MS = 25_000;
 
 export const COACH_MESSAGE_ROLES = ["user", "coach"] as const;
 
@@ -29,7 +24,7 @@ export type CoachMessage = z.infer<typeof coachMessageSchema>;
 
 export const coachMessageCreationSchema = z.object({
   id: z.uuid().optional(),
-  text: storableTextSchema.min(1).max(MAX_USER_MESSAGE_LENGTH),
+  text: z.string().trim().min(1).max(MAX_USER_MESSAGE_LENGTH),
 });
 export type CoachMessageCreation = z.infer<typeof coachMessageCreationSchema>;
 
@@ -47,7 +42,7 @@ export const REPORT_STATES = ["open", "closed"] as const;
 
 export const messageReportCreationSchema = z.object({
   reason: z.string().trim().toLowerCase().pipe(z.enum(REPORT_REASONS)),
-  note: storableTextSchema.max(MAX_REPORT_NOTE_LENGTH).optional(),
+  note: z.string().trim().max(MAX_REPORT_NOTE_LENGTH).optional(),
 });
 export type MessageReportCreation = z.infer<typeof messageReportCreationSchema>;
 

@@ -1,0 +1,5 @@
+export type { Coach } from "./coach";
+export { createCoach } from "./createCoach";
+export { coachMessages, messageReports } from "./models";
+export { registerCoachRoutes } from "./router";
+export { serializeCoachMessage, serializeMessageReport } from "./serializers";
