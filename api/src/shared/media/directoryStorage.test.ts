@@ -2,7 +2,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { afterAll, describe } from "vitest";
-import { defineMediaStorageTests } from "../../../../test/media/mediaStorageContract";
+import { defineMediaStorageTests } from "../../../../test/clips/mediaStorageContract";
 import { createDirectoryStorage } from "./directoryStorage";
 
 const mediaDirectory = await mkdtemp(path.join(tmpdir(), "triplate-media-"));

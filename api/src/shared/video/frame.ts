@@ -4,3 +4,5 @@ export interface Frame {
   width: number;
   height: number;
 }
+
+export type FrameExtractor = (video: Buffer, shortSidePixels?: number) => Promise<Frame[]>;

@@ -1,0 +1,3 @@
+export { reviewRequests } from "./models";
+export { notifyReviewers } from "./notifyReviewers";
+export { registerReviewRoutes } from "./router";

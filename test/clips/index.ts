@@ -1,0 +1,3 @@
+export * from "./clipForm";
+export * from "./testClips";
+export * from "./testWorker";
