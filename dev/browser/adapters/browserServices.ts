@@ -1,0 +1,21 @@
+import type { AppServices } from "@/shared/services";
+import { showToast } from "@/shared/ui";
+import { browserCamera } from "./browserCamera";
+import { browserClipFiles } from "./browserClipFiles";
+import { BrowserTimePicker } from "./BrowserTimePicker";
+import { browserTokenStorage } from "./browserTokenStorage";
+
+export function createBrowserServices(apiBaseUrl: string): Omit<AppServices, "clock"> {
+  return {
+    apiBaseUrl,
+    tokenStorage: browserTokenStorage,
+    camera: browserCamera,
+    // MediaRecorder's output is already far below MAX_CLIP_BYTES.
+    videoCompressor: { compressVideo: async sourceUri => sourceUri },
+    clipFiles: browserClipFiles,
+    reminders: { getPermission: async () => "undetermined", requestPermission: async () => "granted" },
+    TimePicker: BrowserTimePicker,
+    openSettings: async () =>
+      showToast("Allow the camera in the browser's site settings, or choose an image in the dev panel."),
+  };
+}
