@@ -1,5 +1,7 @@
 import { defineConfig } from "vitest/config";
 
+const SLOW_TEST_OPTIONS = { testTimeout: 600_000, hookTimeout: 600_000, fileParallelism: false };
+
 export default defineConfig({
   test: {
     testTimeout: 60_000,
@@ -8,10 +10,25 @@ export default defineConfig({
     projects: [
       {
         extends: true,
-        test: { name: "server", include: ["{api,contract,console,bench,dev/api,dev/billing,test/api}/**/*.test.ts"] },
+        test: {
+          name: "server",
+          include: ["{api,art,contract,console,bench,dev/api,dev/billing,test/api}/**/*.test.ts"],
+          // Each file opens its own pools, and PostgreSQL allows 100 connections by default.
+          maxWorkers: 3,
+        },
       },
-      { extends: true, test: { name: "e2e", include: ["test/e2e/**/*.test.ts"], testTimeout: 180_000 } },
-      { extends: true, test: { name: "system", include: ["test/system/**/*.test.ts"], testTimeout: 600_000 } },
+      {
+        extends: true,
+        test: {
+          name: "e2e",
+          include: ["test/e2e/**/*.test.ts"],
+          globalSetup: "test/e2e/support/globalSetup.ts",
+          testTimeout: 180_000,
+          fileParallelism: false,
+        },
+      },
+      { extends: true, test: { name: "release", include: ["test/release/**/*.test.ts"], ...SLOW_TEST_OPTIONS } },
+      { extends: true, test: { name: "system", include: ["test/system/**/*.test.ts"], ...SLOW_TEST_OPTIONS } },
     ],
   },
 });

@@ -1,0 +1,40 @@
+import type { Browser, BrowserContextOptions, Page } from "@playwright/test";
+import { expect, pressButton } from "./appPage";
+import type { DevBackend } from "./devBackend";
+
+/** The reviewer's test login of dev/api. */
+export const REVIEWER_EMAIL = "reviewer@example.com";
+
+export async function openConsole(browser: Browser, backend: DevBackend, options?: BrowserContextOptions) {
+  const context = await browser.newContext(options);
+  const page = await context.newPage();
+  await page.goto(`${backend.url}/console`);
+  return page;
+}
+
+export async function requestConsoleCode(page: Page, backend: DevBackend, email: string) {
+  await page.getByLabel("Email").fill(email);
+  const [code] = await Promise.all([backend.waitForSignInCode(email), pressButton(page, "Send code")]);
+  return code;
+}
+
+export async function submitConsoleCode(page: Page, code: string) {
+  await page.getByLabel("Code").fill(code);
+  await pressButton(page, "Sign in");
+}
+
+export async function openSignedInConsole(browser: Browser, backend: DevBackend, email = REVIEWER_EMAIL) {
+  const page = await openConsole(browser, backend);
+  await submitConsoleCode(page, await requestConsoleCode(page, backend, email));
+  await page.getByRole("button", { name: "Sign out" }).waitFor();
+  return page;
+}
+
+/** Signs in as the reviewer and approves the newest open review, so reviews left by earlier tests do not matter. */
+export async function approveNewestReview(browser: Browser, backend: DevBackend) {
+  const page = await openSignedInConsole(browser, backend);
+  await page.getByRole("navigation", { name: "Open reviews" }).getByRole("button").last().click();
+  await pressButton(page, "Approve");
+  await expect(page.getByRole("status")).toContainText("approved");
+  await page.context().close();
+}
