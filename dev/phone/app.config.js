@@ -1,3 +1,4 @@
+const addGoogleSignInPlugin = require("../../mobile/app.config");
 const { expo: productionConfig } = require("../../mobile/app.json");
 
 // Asset paths are relative to the project that holds the config.
@@ -8,4 +9,4 @@ config.ios.infoPlist.NSAppTransportSecurity = { NSAllowsArbitraryLoads: true };
 const [, buildProperties] = config.plugins.find(([name]) => name === "expo-build-properties");
 buildProperties.android.usesCleartextTraffic = true;
 
-module.exports = { ...config, name: "Triplate Dev", experiments: {} };
+module.exports = { ...addGoogleSignInPlugin({ config }), name: "Triplate Dev", experiments: {} };

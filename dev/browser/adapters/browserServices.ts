@@ -2,6 +2,8 @@ import type { AppServices } from "@/shared/services";
 import { showToast } from "@/shared/ui";
 import { browserCamera } from "./browserCamera";
 import { browserClipFiles } from "./browserClipFiles";
+import { browserFileSharing } from "./browserFileSharing";
+import { browserReminders } from "./browserReminders";
 import { BrowserTimePicker } from "./BrowserTimePicker";
 import { browserTokenStorage } from "./browserTokenStorage";
 
@@ -13,7 +15,9 @@ export function createBrowserServices(apiBaseUrl: string): Omit<AppServices, "cl
     // MediaRecorder's output is already far below MAX_CLIP_BYTES.
     videoCompressor: { compressVideo: async sourceUri => sourceUri },
     clipFiles: browserClipFiles,
-    reminders: { getPermission: async () => "undetermined", requestPermission: async () => "granted" },
+    reminders: browserReminders,
+    fileSharing: browserFileSharing,
+    identityProviders: [],
     TimePicker: BrowserTimePicker,
     openSettings: async () =>
       showToast("Allow the camera in the browser's site settings, or choose an image in the dev panel."),
