@@ -1,9 +1,16 @@
 import fastifyStatic from "@fastify/static";
 import type { AppDependencies } from "./dependencies";
 import { registerAuthRoutes } from "./features/auth";
+import { registerCheckRoutes } from "./features/checks";
+import { registerClipRoutes } from "./features/clips";
+import { registerCoachRoutes } from "./features/coach";
 import { registerDishRoutes, seedDishes } from "./features/dishes";
+import { registerLegalRoutes } from "./features/legal";
 import { registerMealRoutes } from "./features/meals";
+import { registerPremiumRoutes } from "./features/premium";
+import { registerPrivacyRoutes } from "./features/privacy";
 import { registerProgressRoutes } from "./features/progress";
+import { registerReviewRoutes } from "./features/reviews";
 import { registerUserRoutes } from "./features/users";
 import { registerHealthRoute } from "./shared/health";
 import { createHttpServer, type App } from "./shared/http";
@@ -24,6 +31,13 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
   await registerDishRoutes(app, dependencies);
   registerUserRoutes(app, dependencies);
   registerMealRoutes(app, dependencies);
+  await registerClipRoutes(app, dependencies);
+  await registerCheckRoutes(app, dependencies);
+  registerReviewRoutes(app, dependencies);
   registerProgressRoutes(app, dependencies);
+  registerPremiumRoutes(app, dependencies);
+  registerCoachRoutes(app, dependencies);
+  registerPrivacyRoutes(app, dependencies);
+  registerLegalRoutes(app);
   return app;
 }

@@ -24,6 +24,7 @@ export const PROBLEM_STATUSES = {
   payload_too_large: 413,
   unsupported_media_type: 415,
   undecodable_video: 415,
+  range_not_satisfiable: 416,
   unknown_dish: 422,
   date_outside_plan: 422,
   window_closed: 422,

@@ -25,7 +25,11 @@ const mealTimeSchema = z
 
 export const settingsSchema = z.object({
   /** An IANA name. The server validates it, because zone data differs between runtimes. */
-  timeZone: z.string().trim().min(1).max(64),
+  timeZone: z
+    .string()
+    .trim()
+    .max(64)
+    .regex(/^[A-Za-z]/, "timeZone must be an IANA name, not an offset"),
   breakfast: mealTimeSchema,
   lunch: mealTimeSchema,
   dinner: mealTimeSchema,

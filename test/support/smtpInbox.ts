@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 import type { Mail } from "../../api/src/shared/mailer";
+import { findSignInCode } from "../../dev/api/signInCode";
 
 export interface SmtpInbox {
   url: string;
@@ -35,7 +36,7 @@ export async function startSmtpInbox(): Promise<SmtpInbox> {
     listMails,
     getSignInCode(recipient) {
       const code = listMails(recipient)
-        .flatMap(mail => mail.text.match(/(?<=code is )\d{6}/) ?? [])
+        .flatMap(mail => findSignInCode(mail.text) ?? [])
         .at(-1);
       if (!code) throw new Error(`no sign-in code was sent to ${recipient}`);
       return code;

@@ -1,6 +1,7 @@
 import { createLocalJWKSet } from "jose";
 import { createApp } from "../../api/src/app";
 import type { AppDependencies } from "../../api/src/dependencies";
+import { createCoach } from "../../api/src/features/coach";
 import { loadConfig } from "../../api/src/shared/config";
 import { connectDatabase, migrateDatabase } from "../../api/src/shared/database";
 import type { App } from "../../api/src/shared/http";
@@ -47,6 +48,7 @@ export async function createTestApi(options: TestApiOptions = {}): Promise<TestA
     mailer: createSmtpMailer(config),
     mediaStorage: createMediaStorage(config),
     identityKeySets: { apple: emptyKeySet, google: emptyKeySet },
+    coach: createCoach(config),
     ...options.dependencies,
   };
   const app = await createApp(dependencies);

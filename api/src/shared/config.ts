@@ -31,6 +31,13 @@ export interface Config {
 
 export class ConfigError extends Error {}
 
+/** Reports a failure of `operation`, the first use of a variable's value, as a ConfigError that names the variable. */
+export async function verifyVariable(variableName: string, operation: Promise<unknown>): Promise<void> {
+  await operation.catch((error: NodeJS.ErrnoException) => {
+    throw new ConfigError(`${variableName} is unusable: ${error.message || error.code}`);
+  });
+}
+
 type Environment = Record<string, string | undefined>;
 
 function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[], string> {
@@ -62,7 +69,7 @@ const proxyAddressSchema = z.union(
 );
 
 const environmentSchema = z.object({
-  DATABASE_URL: createUrlSchema(["postgres", "postgresql"]),
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, "must be a URL with the protocol postgres or postgresql"),
   HOST: z.string().default("localhost"),
   PORT: positiveIntegerSchema.max(65535, "must be at most 65535"),
   PUBLIC_URL: httpUrlSchema,
@@ -76,7 +83,7 @@ const environmentSchema = z.object({
   APPLE_AUDIENCES: createListSchema(z.string()).default([]),
   GOOGLE_AUDIENCES: createListSchema(z.string()).default([]),
   SIGN_IN_REQUESTS_PER_HOUR: positiveIntegerSchema.default(120),
-  CLIP_UPLOADS_PER_HOUR: positiveIntegerSchema.default(30),
+  CLIP_UPLOADS_PER_HOUR: positiveIntegerSchema.default(60),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).default("info"),
   DISH_PHOTO_DIR: z.string().optional(),
   MEDIA_DIR: z.string().optional(),

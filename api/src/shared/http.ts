@@ -59,5 +59,9 @@ export async function createHttpServer(config: Config, logger: FastifyBaseLogger
   });
   if (config.isHttpsRequired) app.addHook("onRequest", requireHttps);
   app.addHook("onResponse", logResponse);
+  // close() drops only the connections that are idle. An active one must not be kept alive after its response.
+  app.addHook("preClose", async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   return app;
 }

@@ -15,7 +15,8 @@ async function readCatalog(dishPhotoDirectory: string | undefined): Promise<Dish
   return Promise.all(
     catalog.map(async dish => {
       const photoFile = findPhotoFile(dish.id, dishPhotoDirectory);
-      return { ...dish, photoVersion: photoFile ? hashContent(await readFile(photoFile)) : "none", active: true };
+      if (!photoFile) throw new Error(`dish ${dish.id} has no file in catalog/pictures or DISH_PHOTO_DIR`);
+      return { ...dish, photoVersion: hashContent(await readFile(photoFile)), active: true };
     }),
   );
 }

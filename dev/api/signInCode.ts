@@ -1,0 +1,3 @@
+export function findSignInCode(mailText: string): string | undefined {
+  return mailText.match(/code is (\d{6})/)?.[1];
+}
