@@ -1,0 +1,1 @@
+export { CheckResultScreen as default } from "@/features/check-result";

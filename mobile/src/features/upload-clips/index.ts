@@ -1,0 +1,1 @@
+export { ClipUploadProcessor } from "./ui/ClipUploadProcessor";

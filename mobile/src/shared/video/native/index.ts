@@ -1,0 +1,3 @@
+export { nativeCamera } from "./nativeCamera";
+export { nativeClipFiles } from "./nativeClipFiles";
+export { nativeVideoCompressor } from "./nativeVideoCompressor";
