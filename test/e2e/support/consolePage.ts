@@ -1,12 +1,10 @@
-import type { Browser, BrowserContextOptions, Page } from "@playwright/test";
+import type { Browser, Page } from "@playwright/test";
+import { TEST_LOGINS } from "../../../dev/api/environment";
 import { expect, pressButton } from "./appPage";
 import type { DevBackend } from "./devBackend";
 
-/** The reviewer's test login of dev/api. */
-export const REVIEWER_EMAIL = "reviewer@example.com";
-
-export async function openConsole(browser: Browser, backend: DevBackend, options?: BrowserContextOptions) {
-  const context = await browser.newContext(options);
+export async function openConsole(browser: Browser, backend: DevBackend) {
+  const context = await browser.newContext();
   const page = await context.newPage();
   await page.goto(`${backend.url}/console`);
   return page;
@@ -23,7 +21,7 @@ export async function submitConsoleCode(page: Page, code: string) {
   await pressButton(page, "Sign in");
 }
 
-export async function openSignedInConsole(browser: Browser, backend: DevBackend, email = REVIEWER_EMAIL) {
+export async function openSignedInConsole(browser: Browser, backend: DevBackend, email = TEST_LOGINS.reviewer) {
   const page = await openConsole(browser, backend);
   await submitConsoleCode(page, await requestConsoleCode(page, backend, email));
   await page.getByRole("button", { name: "Sign out" }).waitFor();

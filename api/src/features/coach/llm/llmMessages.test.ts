@@ -6,7 +6,9 @@ import { exhaustFreeMessages, listCoachMessages, sendCoachMessage } from "../../
 import { CRISIS_REPLY, FILTERED_REPLY } from "../safety/fixedReplies";
 
 const chatServer = await startFakeChatServer();
-const api = await createTestApi({ environment: { LLM_URL: chatServer.baseUrl, LLM_CHAT_MODEL: "test-model" } });
+const api = await createTestApi({
+  environment: { LLM_URL: chatServer.baseUrl, LLM_CHAT_MODEL: "test-model", LOG_LEVEL: "silent" },
+});
 let user;
 
 async function listMessageTexts() {

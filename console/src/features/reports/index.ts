@@ -1,0 +1,2 @@
+export { useOpenReportsQuery } from "./queries";
+export { ReportsPage } from "./ReportsPage";

@@ -1,0 +1,2 @@
+export { useOpenReviewsQuery } from "./queries";
+export { ReviewsPage } from "./ReviewsPage";
