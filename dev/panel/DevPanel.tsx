@@ -2,12 +2,17 @@ import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { Pressable, ScrollView, StyleSheet } from "react-native";
 import { cameraColors, radius, spacing } from "@/shared/theme";
 import { BottomSheet, Text } from "@/shared/ui";
-import { TestStoreControls } from "../billing";
+import { TestStoreControls, type TestStore } from "../billing";
 import type { DevServer } from "./devServer";
 import { PanelSection } from "./PanelSection";
 import { ServerControls } from "./ServerControls";
 
-export function DevPanel({ devServer, children }: PropsWithChildren<{ devServer: DevServer }>): ReactElement {
+interface DevPanelProps extends PropsWithChildren {
+  devServer: DevServer;
+  testStore: TestStore;
+}
+
+export function DevPanel({ devServer, testStore, children }: DevPanelProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   function openPanel(): void {
@@ -27,7 +32,7 @@ export function DevPanel({ devServer, children }: PropsWithChildren<{ devServer:
           {children}
           <ServerControls devServer={devServer} />
           <PanelSection title="Test store">
-            <TestStoreControls />
+            <TestStoreControls testStore={testStore} />
           </PanelSection>
         </ScrollView>
       </BottomSheet>
