@@ -22,10 +22,3 @@ export async function executeStatement(databaseUrl: string, statement: string): 
 export function createDatabase(databaseName: string): Promise<void> {
   return executeStatement(getDatabaseUrl("postgres"), `create database ${pg.escapeIdentifier(databaseName)}`);
 }
-
-export function dropDatabase(databaseName: string): Promise<void> {
-  return executeStatement(
-    getDatabaseUrl("postgres"),
-    `drop database ${pg.escapeIdentifier(databaseName)} with (force)`,
-  );
-}
