@@ -3,10 +3,12 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { useSessionStore } from "@/entities/session";
 import { BackgroundTasks } from "./BackgroundTasks";
+import { useAccountCleanup } from "./useAccountCleanup";
 
 export function RootNavigator(): ReactElement {
   const { isSignedIn, hasCompletedOnboarding } = useSessionStore();
   const isRestoringCache = useIsRestoring();
+  useAccountCleanup();
 
   return (
     <>
@@ -19,6 +21,8 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="check-result" />
           <Stack.Screen name="nutrition" />
           <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
+          <Stack.Screen name="settings" />
+          <Stack.Screen name="+not-found" />
         </Stack.Protected>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="onboarding" />

@@ -1,4 +1,6 @@
 import { openSettings } from "expo-linking";
+import { nativeFileSharing } from "@/shared/file-sharing/native";
+import { createNativeIdentityProviders } from "@/shared/identity-providers/native";
 import { nativeReminders } from "@/shared/reminders/native";
 import { systemClock, type AppServices } from "@/shared/services";
 import { NativeTimePicker } from "@/shared/time-picker/native";
@@ -14,6 +16,8 @@ export function createNativeServices(apiBaseUrl: string): AppServices {
     videoCompressor: nativeVideoCompressor,
     clipFiles: nativeClipFiles,
     reminders: nativeReminders,
+    fileSharing: nativeFileSharing,
+    identityProviders: createNativeIdentityProviders(),
     TimePicker: NativeTimePicker,
     openSettings,
   };

@@ -7,8 +7,9 @@ import { emitNetworkState } from "../mocks/expoNetwork";
 const RENDER_PASS_COUNT = 5;
 const CLOCK_POLL_INTERVAL_MS = 5000;
 
+/** Advances 1 ms per pass, the delay that fake timers give to a setTimeout(0) created inside another timer. */
 export async function flushUpdates() {
-  for (let pass = 0; pass < RENDER_PASS_COUNT; pass++) await act(() => jest.advanceTimersByTimeAsync(0));
+  for (let pass = 0; pass < RENDER_PASS_COUNT; pass++) await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
 export async function advanceTime(durationMs) {

@@ -1,8 +1,8 @@
 export { canChangeDish, canSubmitClip, getDisplayedStatus, type DisplayedMealStatus } from "./model/displayedStatus";
-export { findMeal, type Meal, type MealKey } from "./model/meal";
-export { findSyncedMeal, updateCachedMeal } from "./model/planCache";
+export { findMeal, isSameSlot, type Meal, type MealKey } from "./model/meal";
+export { updateCachedMeal } from "./model/planCache";
 export { editPlan } from "./model/planEditStore";
-export { useMeal, usePlan, usePlanRangeQuery } from "./model/planQueries";
+export { fetchPlan, useMeal, usePlan, usePlanRangeQuery } from "./model/planQueries";
 export { syncPlanEdits } from "./model/syncPlanEdits";
 export { usePlanPolling } from "./model/usePlanPolling";
 export { usePlanSync } from "./model/usePlanSync";

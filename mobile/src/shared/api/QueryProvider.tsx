@@ -29,6 +29,7 @@ function createQueryClient(): QueryClient {
 
 // The default predicate drops a query whose last refetch failed, which would empty the offline cache.
 function isQueryPersistable(query: Query): boolean {
+  if (query.meta?.isTransient) return false;
   const isRecent = Date.now() - query.state.dataUpdatedAt < UNUSED_QUERY_MAX_AGE_MS;
   return query.state.data !== undefined && (isRecent || query.isActive());
 }

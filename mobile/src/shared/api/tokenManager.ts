@@ -24,11 +24,12 @@ export class TokenManager {
 
   /** Ends the session on this device at once. Revocation on the server is best effort, so sign-out works offline. */
   async endSession(): Promise<void> {
-    const refreshToken = this.tokens?.refreshToken;
+    const loadedTokens = this.tokens;
     this.replaceSession(null);
+    const tokens = loadedTokens ?? (await this.storage.readTokens().catch(() => null));
     await Promise.allSettled([
       this.storage.deleteTokens(),
-      refreshToken && this.publicApi.post("/auth/sign-out", { refreshToken }),
+      tokens && this.publicApi.post("/auth/sign-out", { refreshToken: tokens.refreshToken }),
     ]);
   }
 

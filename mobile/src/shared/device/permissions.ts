@@ -17,8 +17,8 @@ interface Permission {
   requestPermission: () => Promise<PermissionState>;
 }
 
-export function getPermissionState({ granted, status, canAskAgain }: PermissionResponse): PermissionState {
-  if (granted) return "granted";
+export function getPermissionState({ status, canAskAgain }: PermissionResponse): PermissionState {
+  if (status === PermissionStatus.GRANTED) return "granted";
   if (status === PermissionStatus.UNDETERMINED) return "undetermined";
   return canAskAgain ? "denied" : "blocked";
 }

@@ -1,3 +1,3 @@
 export { navigateBack } from "./navigateBack";
-export { useMealSlotParams, type MealSlotParams } from "./useMealSlotParams";
+export { mealSlotParamsSchema, useMealSlotParams, type MealSlotParams } from "./useMealSlotParams";
 export { useHardwareBack } from "./useHardwareBack";

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 import type { z } from "zod";
 
-const mealSlotParamsSchema = plannedMealSchema.pick({ date: true, slot: true });
+export const mealSlotParamsSchema = plannedMealSchema.pick({ date: true, slot: true });
 export type MealSlotParams = z.infer<typeof mealSlotParamsSchema>;
 
 /** Returns undefined when the route's `date` or `slot` is missing or malformed, as a deep link's can be. */

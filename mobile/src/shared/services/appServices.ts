@@ -1,5 +1,7 @@
 import type { ComponentType } from "react";
 import type { Billing } from "../billing";
+import type { FileSharing } from "../file-sharing";
+import type { IdentityProvider } from "../identity-providers";
 import type { Reminders } from "../reminders";
 import type { TimePickerProps } from "../time-picker";
 import type { TokenStorage } from "../token-storage";
@@ -15,6 +17,8 @@ export interface AppServices {
   videoCompressor: VideoCompressor;
   clipFiles: ClipFiles;
   reminders: Reminders;
+  fileSharing: FileSharing;
+  identityProviders: IdentityProvider[];
   /** Without it, the paywall says that purchases are unavailable. */
   billing?: Billing;
   TimePicker: ComponentType<TimePickerProps>;

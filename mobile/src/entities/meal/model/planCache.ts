@@ -1,14 +1,8 @@
 import type { QueryClient } from "@tanstack/react-query";
 import type { PlannedMeal } from "@triplate/contract";
-import { findMeal, type MealKey } from "./meal";
 
 /** The key holds no dates, so the cached plan is still found offline on a later day. */
 export const CURRENT_PLAN_QUERY_KEY = ["plan", "current"];
-
-/** Returns the slot's meal as last reported by the server, without local edits. */
-export function findSyncedMeal(queryClient: QueryClient, key: MealKey): PlannedMeal | undefined {
-  return findMeal(queryClient.getQueryData<PlannedMeal[]>(CURRENT_PLAN_QUERY_KEY) ?? [], key);
-}
 
 export function updateCachedPlan(queryClient: QueryClient, updateMeals: (meals: PlannedMeal[]) => PlannedMeal[]): void {
   const filters = { queryKey: CURRENT_PLAN_QUERY_KEY };

@@ -16,7 +16,7 @@ interface Plan {
   query: UseQueryResult<PlannedMeal[]>;
 }
 
-async function fetchPlan(api: AxiosInstance, range: DateRange): Promise<PlannedMeal[]> {
+export async function fetchPlan(api: AxiosInstance, range: DateRange): Promise<PlannedMeal[]> {
   return plannedMealSchema.array().parse((await api.get("/plan", { params: range })).data);
 }
 

@@ -5,6 +5,7 @@ import { useSessionStore } from "@/entities/session";
 import { getErrorMessage } from "@/shared/api";
 import { Banner, Button, Screen, TextField } from "@/shared/ui";
 import { useCodeRequest } from "../model/emailSignIn";
+import { ProviderButtons } from "./ProviderButtons";
 import { WelcomeHero } from "./WelcomeHero";
 
 interface EmailStepProps {
@@ -57,6 +58,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
     <Screen footer={form}>
       <WelcomeHero />
       {hasSessionExpired && <Banner message={t("sessionExpired")} />}
+      <ProviderButtons />
     </Screen>
   );
 }
