@@ -1,3 +1,2 @@
-import type { PermissionAdapter } from "../device";
-
-export type Reminders = PermissionAdapter;
+export { buildMealReminders, buildUploadWarnings, type LocalNotification } from "./localNotifications";
+export type { QueuedUpload, Reminders, ReminderTimes } from "./reminders";

@@ -1,0 +1,10 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
+import { useState } from "react";
+
+/** Returns the same reference for as long as `value` is deeply equal, for use as an effect's dependency. */
+export function useStableValue<Value>(value: Value): Value {
+  const [previousValue, setPreviousValue] = useState(value);
+  const stableValue = replaceEqualDeep(previousValue, value);
+  if (stableValue !== previousValue) setPreviousValue(stableValue);
+  return stableValue;
+}
