@@ -38,7 +38,8 @@ export async function renderApp({ url = "/", isSignedIn = true, services = {} } 
 export async function restartApp({ url = "/" } = {}) {
   await advanceTime(CACHE_WRITE_DELAY_MS);
   screen.unmount();
-  jest.clearAllTimers();
+  // Installing the fake timers again drops the pending ones. clearAllTimers() would also reset the time.
+  jest.useFakeTimers({ now: Date.now() });
   reloadStores();
   return mountRoutes(url);
 }
