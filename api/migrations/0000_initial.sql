@@ -50,7 +50,7 @@ CREATE TABLE "meal_checks" (
 CREATE TABLE "meal_clips" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
-	"planned_meal_id" uuid NOT NULL,
+	"planned_meal_id" uuid,
 	"dish_id" text NOT NULL,
 	"content_hash" text NOT NULL,
 	"duration_ms" integer NOT NULL,
@@ -177,7 +177,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "clip_embeddings" ADD CONSTRAINT "clip_embeddings_clip_id_meal_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."meal_clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_checks" ADD CONSTRAINT "meal_checks_clip_id_meal_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."meal_clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_clips" ADD CONSTRAINT "meal_clips_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "meal_clips" ADD CONSTRAINT "meal_clips_planned_meal_id_planned_meals_id_fk" FOREIGN KEY ("planned_meal_id") REFERENCES "public"."planned_meals"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_clips" ADD CONSTRAINT "meal_clips_planned_meal_id_planned_meals_id_fk" FOREIGN KEY ("planned_meal_id") REFERENCES "public"."planned_meals"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_clips" ADD CONSTRAINT "meal_clips_dish_id_dishes_id_fk" FOREIGN KEY ("dish_id") REFERENCES "public"."dishes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pending_checks" ADD CONSTRAINT "pending_checks_clip_id_meal_clips_id_fk" FOREIGN KEY ("clip_id") REFERENCES "public"."meal_clips"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coach_messages" ADD CONSTRAINT "coach_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
