@@ -1,0 +1,2 @@
+export { purgeDeletedAccounts } from "./deletion";
+export { registerPrivacyRoutes } from "./router";
