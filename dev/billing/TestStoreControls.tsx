@@ -1,25 +1,19 @@
-import { focusManager } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { isSubscriptionActive } from "@/shared/billing";
 import { spacing } from "@/shared/theme";
 import { Button, Text } from "@/shared/ui";
-import { testStore } from "./deviceTestStore";
+import { simulateReturnToForeground } from "../panel/simulateForeground";
 import type { LocalSubscription } from "./localReceipt";
+import type { TestStore } from "./testStore";
 
 function formatSubscription(subscription: LocalSubscription | null): string {
   if (!subscription) return "No subscription";
   return `State: ${subscription.state}. Period ends: ${new Date(subscription.expiresAtMs).toDateString()}.`;
 }
 
-// A real subscription changes in the store's app, and the app reconciles when it returns to the foreground.
-function simulateReturnToForeground(): void {
-  focusManager.setFocused(false);
-  focusManager.setFocused(true);
-}
-
-export function TestStoreControls(): ReactElement {
+export function TestStoreControls({ testStore }: { testStore: TestStore }): ReactElement {
   const { pendingPurchaserId, isSyncedToDevice } = useStore(testStore.stateStore);
   const subscription = testStore.getSubscription();
   const isPending = pendingPurchaserId !== null;

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { spacing } from "@/shared/theme";
 import { Banner, BottomSheet, Button } from "@/shared/ui";
-import { testStore } from "./deviceTestStore";
 import { TEST_PRODUCT } from "./localBilling";
+import type { TestStore } from "./testStore";
 
 const CHECKOUT_BUTTONS = [
   { label: "Pay", outcome: "completed", variant: "primary" },
@@ -14,27 +13,23 @@ const CHECKOUT_BUTTONS = [
   { label: "Cancel", outcome: "cancelled", variant: "ghost" },
 ] as const;
 
-/** Mounted beside the app's root, outside its providers. */
-export function TestStoreSheet(): ReactElement | null {
+export function TestStoreSheet({ testStore }: { testStore: TestStore }): ReactElement {
   const isOpen = useStore(testStore.stateStore, state => state.resolveCheckout !== null);
-  if (!isOpen) return null;
 
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={StyleSheet.absoluteFill}>
-      <BottomSheet isVisible title="Test store" onClose={() => testStore.closeCheckout("cancelled")}>
-        <Banner
-          tone="warning"
-          icon="flask-outline"
-          title={`${TEST_PRODUCT.title}, ${TEST_PRODUCT.localizedPrice} a ${TEST_PRODUCT.period}`}
-          message="This is a simulated purchase. No money moves."
-        />
-        <View style={styles.buttons}>
-          {CHECKOUT_BUTTONS.map(({ label, outcome, variant }) => (
-            <Button key={outcome} label={label} variant={variant} onPress={() => testStore.closeCheckout(outcome)} />
-          ))}
-        </View>
-      </BottomSheet>
-    </SafeAreaProvider>
+    <BottomSheet isVisible={isOpen} title="Test store" onClose={() => testStore.closeCheckout("cancelled")}>
+      <Banner
+        tone="warning"
+        icon="flask-outline"
+        title={`${TEST_PRODUCT.title}, ${TEST_PRODUCT.localizedPrice} a ${TEST_PRODUCT.period}`}
+        message="This is a simulated purchase. No money moves."
+      />
+      <View style={styles.buttons}>
+        {CHECKOUT_BUTTONS.map(({ label, outcome, variant }) => (
+          <Button key={outcome} label={label} variant={variant} onPress={() => testStore.closeCheckout(outcome)} />
+        ))}
+      </View>
+    </BottomSheet>
   );
 }
 

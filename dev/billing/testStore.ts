@@ -27,7 +27,10 @@ const INITIAL_STATE: TestStoreState = {
 export class TestStore {
   readonly stateStore: StoreApi<TestStoreState>;
 
-  constructor(storage: StateStorage) {
+  constructor(
+    storage: StateStorage,
+    private readonly getCurrentTimeMs: () => number = Date.now,
+  ) {
     this.stateStore = createStore(
       persist(() => INITIAL_STATE, {
         name: "test-store",
@@ -40,7 +43,7 @@ export class TestStore {
   getSubscription(): LocalSubscription | null {
     const { subscription } = this.stateStore.getState();
     if (!subscription || subscription.state === "refunded") return subscription;
-    return subscription.expiresAtMs <= Date.now() ? { ...subscription, state: "expired" } : subscription;
+    return subscription.expiresAtMs <= this.getCurrentTimeMs() ? { ...subscription, state: "expired" } : subscription;
   }
 
   openCheckout(): Promise<CheckoutOutcome> {
@@ -59,7 +62,7 @@ export class TestStore {
       purchaseId: this.getSubscription()?.purchaseId ?? Math.random().toString(36).slice(2),
       purchaserId,
       state: "renewing",
-      expiresAtMs: Date.now() + BILLING_PERIOD_MS,
+      expiresAtMs: this.getCurrentTimeMs() + BILLING_PERIOD_MS,
     });
   }
 
@@ -79,7 +82,7 @@ export class TestStore {
 
   renewSubscription(): void {
     const subscription = this.requireSubscription();
-    const periodStartMs = Math.max(subscription.expiresAtMs, Date.now());
+    const periodStartMs = Math.max(subscription.expiresAtMs, this.getCurrentTimeMs());
     this.saveSubscription({ ...subscription, state: "renewing", expiresAtMs: periodStartMs + BILLING_PERIOD_MS });
   }
 
@@ -88,7 +91,7 @@ export class TestStore {
   }
 
   expireSubscription(): void {
-    this.saveSubscription({ ...this.requireSubscription(), state: "expired", expiresAtMs: Date.now() });
+    this.saveSubscription({ ...this.requireSubscription(), state: "expired", expiresAtMs: this.getCurrentTimeMs() });
   }
 
   refundSubscription(): void {
@@ -111,7 +114,7 @@ export class TestStore {
 
   private saveSubscription(fields: Omit<LocalSubscription, "issuedAtMs">): LocalSubscription {
     // The server orders receipts by issuedAtMs, so it must increase even within one millisecond.
-    const issuedAtMs = Math.max(Date.now(), (this.getSubscription()?.issuedAtMs ?? 0) + 1);
+    const issuedAtMs = Math.max(this.getCurrentTimeMs(), (this.getSubscription()?.issuedAtMs ?? 0) + 1);
     const subscription = { ...fields, issuedAtMs };
     this.stateStore.setState({ subscription });
     return subscription;

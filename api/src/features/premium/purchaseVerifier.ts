@@ -3,6 +3,7 @@ export interface VerifiedPurchase {
   purchaseId: string;
   /** The userId that the app passed to Billing.purchase, or null for a purchase made outside the app. */
   purchaserId: string | null;
+  /** The end of the paid period, including any grace period that the store grants. */
   expiresAt: Date;
   isRefunded: boolean;
   /** When the store issued this state. It strictly increases with every change to the subscription. */
