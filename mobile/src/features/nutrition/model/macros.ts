@@ -1,0 +1,1 @@
+export const MACRO_KEYS = ["proteinG", "carbsG", "fatG"] as const;
