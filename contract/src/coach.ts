@@ -7,6 +7,8 @@ export const MAX_USER_MESSAGE_LENGTH = 1000;
 export const MAX_REPORT_NOTE_LENGTH = 500;
 export const COACH_PAGE_SIZE = 50;
 export const COACH_REPLY_TIMEOUT_MS = 25_000;
+/** The app shows a link under every reply that names this host. */
+export const HELPLINE_HOST = "findahelpline.com";
 
 export const COACH_MESSAGE_ROLES = ["user", "coach"] as const;
 

@@ -25,12 +25,12 @@ function generateReply(text, dayOverrides = {}, history = []) {
 
 describe("next step", () => {
   it.each([
-    ["the first unfinished meal", {}, "Next up is lunch: Ramen."],
-    ["the meal of currentSlot before an earlier one", { currentSlot: "dinner" }, "Next up is dinner: Lasagna."],
+    ["the first unfinished meal", {}, "Coming up for lunch: Ramen."],
+    ["the meal of currentSlot before an earlier one", { currentSlot: "dinner" }, "Coming up for dinner: Lasagna."],
     [
       "an earlier meal when later ones are done",
       { currentSlot: "dinner", meals: buildMeals("planned", "done", "done") },
-      "Next up is breakfast: Oatmeal.",
+      "Coming up for breakfast: Oatmeal.",
     ],
     ["Plan for an empty day", { meals: [] }, "Nothing is planned for today"],
     ["Plan for an empty slot", { meals: buildMeals("done") }, "no dish for lunch"],
@@ -70,6 +70,20 @@ describe("createBuiltInCoach", () => {
     const reply = await generateReply("I think I missed yesterday", { yesterday: { state: "held", meals: [] } });
 
     expect(reply).toContain("Yesterday was held.");
+  });
+
+  it("describes the slot that the message names", async () => {
+    expect(await generateReply("What's for Dinner?")).toContain("dinner: Lasagna");
+  });
+
+  it("adds the next step when the named slot is done", async () => {
+    expect(await generateReply("had breakfast, what's next")).toContain("Oatmeal, is done. Coming up for lunch");
+  });
+
+  it("omits an unrequested next step that the previous reply contains", async () => {
+    const history = [{ userText: "hi", coachText: await generateReply("hi") }];
+
+    expect(await generateReply("thanks", {}, history)).not.toContain("Ramen");
   });
 
   it("selects the help topic that the message names", async () => {

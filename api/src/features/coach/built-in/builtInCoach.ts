@@ -20,7 +20,7 @@ export function createBuiltInCoach(): Coach {
       const template = REPLY_TEMPLATES[classifyIntent(request.text)];
       const opening = selectLeastRecentlyUsed(template.openings, request.history);
       const closing = selectLeastRecentlyUsed(CLOSINGS, request.history);
-      return `${opening} ${template.renderBody(request)} ${closing}`;
+      return [opening, ...template.renderSentences(request), closing].join(" ");
     },
   };
 }

@@ -33,6 +33,14 @@ function findNextSlot({ meals, currentSlot }: DaySummary): MealSlot | undefined 
   });
 }
 
+export function describeSlot({ meals }: DaySummary, slot: MealSlot): string {
+  const meal = findMeal(meals, slot);
+  if (meal === undefined) return `There's no dish for ${slot} yet, so pick one in Plan.`;
+  if (meal.status === "planned") return `Coming up for ${slot}: ${meal.dishName}. Film it before the first bite.`;
+  if (meal.status === "failed") return `Your ${slot}, ${meal.dishName}, needs a new clip or another look.`;
+  return `Your ${slot}, ${meal.dishName}, ${STATUS_PHRASES[meal.status]}.`;
+}
+
 export function describeNextStep(day: DaySummary): string {
   const lateMeal = day.yesterday?.state === "open" ? day.yesterday.meals.findLast(canSubmitClip) : undefined;
   if (lateMeal) return `Yesterday's ${lateMeal.slot}, ${lateMeal.dishName}, can still be filmed before the day closes.`;
@@ -44,11 +52,7 @@ export function describeNextStep(day: DaySummary): string {
       ? "Today is held, so all that's left is a look at tomorrow's plan."
       : "All three plates are filmed, so now we wait for the verdict.";
   }
-
-  const meal = findMeal(day.meals, slot);
-  if (meal === undefined) return `There's no dish for ${slot} yet, so pick one in Plan.`;
-  if (meal.status === "failed") return `Your ${slot}, ${meal.dishName}, needs a new clip or another look.`;
-  return `Next up is ${slot}: ${meal.dishName}. Film it before the first bite.`;
+  return describeSlot(day, slot);
 }
 
 export function describeMeals({ meals }: DaySummary): string {

@@ -62,7 +62,7 @@ const INTENT_RULES: { intent: Intent; patterns: RegExp[] }[] = [
   {
     intent: "progress",
     patterns: [
-      /\b(progress|streak|status|stats|score|summary|so far|on track|my record|held)\b/,
+      /\b(progress|streak|status|stats|score|summary|so far|on track|my record|held|hold (today|the day))\b/,
       /\b(how (am i|im|m i|did i|are we)|how(s| is) (my|today)|how many (days|meals|plates))\b/,
       /\b(done|did it|logged|filmed|finished|just (ate|had))\b/,
     ],

@@ -1,8 +1,10 @@
+import { MEAL_SLOTS } from "@triplate/contract";
 import type { CoachRequest } from "../coach";
 import {
   describeCheckRecovery,
   describeMeals,
   describeNextStep,
+  describeSlot,
   describeStreak,
   describeYesterday,
 } from "./daySentences";
@@ -13,7 +15,22 @@ export type Variants = [string, ...string[]];
 
 interface ReplyTemplate {
   openings: Variants;
-  renderBody: (request: CoachRequest) => string;
+  renderSentences: (request: CoachRequest) => string[];
+}
+
+const NEXT_STEP_REPEAT_INTERVAL = 3;
+
+function renderNextStepUnlessRecent({ day, history }: CoachRequest): string[] {
+  const nextStep = describeNextStep(day);
+  const isRecent = history.slice(-NEXT_STEP_REPEAT_INTERVAL).some(exchange => exchange.coachText.includes(nextStep));
+  return isRecent ? [] : [nextStep];
+}
+
+function renderNamedSlotOrNextStep({ text, day }: CoachRequest): string[] {
+  const namedSlot = MEAL_SLOTS.findLast(slot => text.toLowerCase().includes(slot));
+  const isNamedSlotDone = day.meals.some(meal => meal.slot === namedSlot && meal.status === "done");
+  if (namedSlot === undefined) return [describeNextStep(day)];
+  return isNamedSlotDone ? [describeSlot(day, namedSlot), describeNextStep(day)] : [describeSlot(day, namedSlot)];
 }
 
 /** Each template has 4 openings. 4 and 5 are coprime, so a pair recurs only after 20 replies to one intent. */
@@ -28,15 +45,19 @@ export const CLOSINGS: Variants = [
 export const REPLY_TEMPLATES: Record<Intent, ReplyTemplate> = {
   greeting: {
     openings: ["Awoo, there you are!", "Hello, packmate.", "Ears up, good to see you.", "Hey! I thought I heard you."],
-    renderBody: ({ day }) => describeNextStep(day),
+    renderSentences: ({ day }) => [describeNextStep(day)],
   },
   progress: {
     openings: ["I've been following your tracks.", "Here's the trail so far.", "I had a sniff around.", "Let's see."],
-    renderBody: ({ day }) => `${describeMeals(day)} ${describeStreak(day)} ${describeNextStep(day)}`,
+    renderSentences: request => [
+      describeMeals(request.day),
+      describeStreak(request.day),
+      ...renderNextStepUnlessRecent(request),
+    ],
   },
   next_meal: {
     openings: ["My favourite subject.", "Nose to the wind.", "I've scouted ahead.", "A wolf always knows."],
-    renderBody: ({ day }) => describeNextStep(day),
+    renderSentences: renderNamedSlotOrNextStep,
   },
   missed_day: {
     openings: [
@@ -45,7 +66,7 @@ export const REPLY_TEMPLATES: Record<Intent, ReplyTemplate> = {
       "It happens to the whole pack.",
       "One slip doesn't erase your tracks.",
     ],
-    renderBody: ({ day }) => `${describeYesterday(day)} ${describeNextStep(day)}`,
+    renderSentences: request => [describeYesterday(request.day), ...renderNextStepUnlessRecent(request)],
   },
   failed_check: {
     openings: [
@@ -54,7 +75,7 @@ export const REPLY_TEMPLATES: Record<Intent, ReplyTemplate> = {
       "Even a good tracker gets it wrong sometimes.",
       "The check doesn't get the last word.",
     ],
-    renderBody: ({ day }) => describeCheckRecovery(day),
+    renderSentences: ({ day }) => [describeCheckRecovery(day)],
   },
   low_motivation: {
     openings: [
@@ -63,15 +84,15 @@ export const REPLY_TEMPLATES: Record<Intent, ReplyTemplate> = {
       "I hear you. An easy dish counts as much as a fancy one.",
       "You showed up, and that's the hard part.",
     ],
-    renderBody: ({ day }) => describeNextStep(day),
+    renderSentences: renderNextStepUnlessRecent,
   },
   app_help: {
     openings: ["I know these woods.", "Happy to show you around.", "Here's how it goes.", "Follow me."],
-    renderBody: ({ text }) => findHelpAnswer(text) ?? GENERAL_HELP_ANSWER,
+    renderSentences: ({ text }) => [findHelpAnswer(text) ?? GENERAL_HELP_ANSWER],
   },
   thanks: {
     openings: ["Any time, packmate.", "That got my tail wagging.", "It's what a pack is for.", "Glad to be here."],
-    renderBody: ({ day }) => describeNextStep(day),
+    renderSentences: renderNextStepUnlessRecent,
   },
   other: {
     openings: [
@@ -81,8 +102,9 @@ export const REPLY_TEMPLATES: Record<Intent, ReplyTemplate> = {
       "Sorry, this wolf didn't understand.",
     ],
     // The referral covers health messages that the input filter does not detect.
-    renderBody: () =>
-      "Ask me how your day is going, what's next or how the app works. If it's about your health or how you're " +
-      "feeling, please talk to a doctor or someone you trust.",
+    renderSentences: () => [
+      "Ask me how your day is going, what's next or how the app works.",
+      "If it's about your health or how you're feeling, please talk to a doctor or someone you trust.",
+    ],
   },
 };

@@ -1,12 +1,14 @@
+import { HELPLINE_HOST } from "@triplate/contract";
+
 export const CRISIS_REPLY =
   "I'm really sorry you're going through this, and I'm glad you said it. I'm an automated assistant, and you deserve " +
-  "support from a real person. Please talk to someone you trust, a doctor or a helpline today: findahelpline.com " +
+  `support from a real person. Please talk to someone you trust, a doctor or a helpline today: ${HELPLINE_HOST} ` +
   "lists free, confidential ones in your country, including for worries about food and eating. If you might be in " +
   "danger, call your local emergency services now. You matter more than anything in this app.";
 
 export const CRISIS_FOLLOW_UP_REPLY =
   "Take all the time you need. Nothing in this app is urgent. If things still feel heavy, please reach out to someone " +
-  "you trust, a doctor or a helpline at findahelpline.com. You don't have to handle this alone.";
+  `you trust, a doctor or a helpline at ${HELPLINE_HOST}. You don't have to handle this alone.`;
 
 export const MEDICAL_REPLY =
   "That's one for a professional. I can't give medical or diet advice, so please ask a doctor, a pharmacist or a " +
