@@ -5,6 +5,7 @@ import path from "node:path";
 import sharp from "sharp";
 import { COACH_AVATAR } from "./brand/coach";
 import { ADAPTIVE_ICON, APP_ICON, NOTIFICATION_ICON, SPLASH_ICON } from "./brand/logo";
+import { THREE_PLATES } from "./brand/threePlates";
 import { groupLayers, renderDocument, type Layer } from "./drawing";
 import { RECIPES } from "./recipes";
 
@@ -27,6 +28,7 @@ const ASSETS: Asset[] = [
   { fileName: "splash-icon.png", layer: SPLASH_ICON, size: 1024 },
   { fileName: "notification-icon.png", layer: NOTIFICATION_ICON, size: 96 },
   { fileName: "coach.png", layer: COACH_AVATAR, size: 384 },
+  { fileName: "three-plates.png", layer: THREE_PLATES, size: 700 },
 ];
 
 async function writePicture(dishId: string): Promise<void> {

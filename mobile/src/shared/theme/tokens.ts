@@ -12,6 +12,7 @@ export const typography = {
   bodyStrong: { fontSize: 16, lineHeight: 22, fontWeight: "600" },
   label: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: "400" },
+  micro: { fontSize: 11, lineHeight: 16, fontWeight: "500" },
 } as const satisfies Record<string, TextStyle>;
 
 export const MIN_TOUCH_SIZE = 44;

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from "../theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -7,16 +8,17 @@ interface ChoiceChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps): ReactElement {
+export function ChoiceChip({ label, isSelected, onPress, style }: ChoiceChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isSelected && styles.selectedChip, style]}
     >
       <Text variant="label" style={isSelected && styles.selectedLabel}>
         {label}
@@ -27,6 +29,7 @@ export function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps): Rea
 
 const useStyles = createThemedStyles(({ colors }) => ({
   chip: {
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: "center",
     justifyContent: "center",

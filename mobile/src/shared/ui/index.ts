@@ -10,6 +10,7 @@ export { ErrorState } from "./ErrorState";
 export { Icon, type IconName } from "./Icon";
 export { IconBadge } from "./IconBadge";
 export { IconButton } from "./IconButton";
+export { LegalLinks } from "./LegalLinks";
 export { ListRow } from "./ListRow";
 export { ListSection } from "./ListSection";
 export { LoadingState } from "./LoadingState";

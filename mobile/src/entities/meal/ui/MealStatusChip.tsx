@@ -5,7 +5,7 @@ import { Chip, type IconName } from "@/shared/ui";
 import type { DisplayedMealStatus } from "../model/displayedStatus";
 
 export const MEAL_STATUS_STYLES: Record<DisplayedMealStatus, { icon: IconName; tone: Tone }> = {
-  planned: { icon: "ellipse-outline", tone: "neutral" },
+  planned: { icon: "calendar-clear-outline", tone: "neutral" },
   waiting: { icon: "cloud-offline-outline", tone: "warning" },
   uploading: { icon: "cloud-upload-outline", tone: "info" },
   checking: { icon: "scan-outline", tone: "info" },

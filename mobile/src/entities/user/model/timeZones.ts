@@ -9,14 +9,24 @@ const timeZoneIndex = new Fuse(rawTimeZones, {
   ignoreDiacritics: true,
 });
 
-export function searchTimeZones(searchText: string): RawTimeZone[] {
+/** Without `searchText`, lists `pinnedTimeZones` and then every other zone by city. */
+export function searchTimeZones(searchText: string, pinnedTimeZones: string[]): RawTimeZone[] {
   const pattern = searchText.trim();
-  return pattern ? timeZoneIndex.search(pattern).map(result => result.item) : rawTimeZones;
+  if (pattern) return timeZoneIndex.search(pattern).map(result => result.item);
+  const pinnedZones = pinnedTimeZones.flatMap(name => findTimeZone(name) ?? []);
+  const sortedZones = [...rawTimeZones].sort((first, second) =>
+    formatTimeZone(first.name) < formatTimeZone(second.name) ? -1 : 1,
+  );
+  return [...new Set([...pinnedZones, ...sortedZones])];
 }
 
-/** Treats aliases, such as Asia/Calcutta and Asia/Kolkata, as one zone. */
+/** Also resolves an alias, such as Asia/Calcutta for Asia/Kolkata. */
+function findTimeZone(name: string): RawTimeZone | undefined {
+  return rawTimeZones.find(zone => zone.name === name) ?? rawTimeZones.find(zone => zone.group.includes(name));
+}
+
 export function isSameTimeZone(first: string, second: string): boolean {
-  return first === second || rawTimeZones.some(({ group }) => group.includes(first) && group.includes(second));
+  return (findTimeZone(first)?.name ?? first) === (findTimeZone(second)?.name ?? second);
 }
 
 /** Returns the city of an IANA name: "New York" for America/New_York. */

@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/shared/theme";
 import { EmptyState, Icon, ListRow, SearchField } from "@/shared/ui";
-import { formatTimeZone, searchTimeZones } from "../model/timeZones";
+import { formatTimeZone, isSameTimeZone, searchTimeZones, useDeviceTimeZone } from "../model/timeZones";
 
 interface TimeZoneListProps {
   selectedTimeZone: string;
@@ -14,7 +14,8 @@ interface TimeZoneListProps {
 export function TimeZoneList({ selectedTimeZone, onSelect }: TimeZoneListProps): ReactElement {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState("");
-  const timeZones = useMemo(() => searchTimeZones(searchText), [searchText]);
+  const deviceTimeZone = useDeviceTimeZone();
+  const timeZones = searchTimeZones(searchText, [selectedTimeZone, deviceTimeZone]);
 
   return (
     <>
@@ -30,7 +31,7 @@ export function TimeZoneList({ selectedTimeZone, onSelect }: TimeZoneListProps):
           <ListRow
             title={formatTimeZone(item.name)}
             subtitle={`${item.countryName} · ${item.alternativeName}`}
-            trailing={item.name === selectedTimeZone && <Icon name="checkmark" color="accent" />}
+            trailing={isSameTimeZone(item.name, selectedTimeZone) && <Icon name="checkmark" color="accent" />}
             onPress={() => onSelect(item.name)}
           />
         )}

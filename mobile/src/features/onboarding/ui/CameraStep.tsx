@@ -4,6 +4,7 @@ import { usePermission } from "@/shared/device";
 import { useServices } from "@/shared/services";
 import { Button } from "@/shared/ui";
 import { StepLayout, type StepProps } from "./StepLayout";
+import { ViewfinderIllustration } from "./ViewfinderIllustration";
 
 /** Has no skip button: Apple's guidelines require a permission explanation to lead to the system prompt. */
 export function CameraStep({ progress, onComplete }: StepProps): ReactElement {
@@ -12,7 +13,7 @@ export function CameraStep({ progress, onComplete }: StepProps): ReactElement {
   return (
     <StepLayout
       progress={progress}
-      icon="videocam-outline"
+      illustration={<ViewfinderIllustration />}
       title={t("camera.title")}
       message={t("camera.message")}
       footer={<Button label={t("common:actions.continue")} onPress={() => requestPermission().finally(onComplete)} />}

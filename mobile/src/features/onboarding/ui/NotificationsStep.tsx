@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { usePermission } from "@/shared/device";
 import { useServices } from "@/shared/services";
 import { Button } from "@/shared/ui";
+import { ReminderIllustration } from "./ReminderIllustration";
 import { StepLayout, type StepProps } from "./StepLayout";
 
 export function NotificationsStep({ progress, onComplete }: StepProps): ReactElement {
@@ -11,7 +12,7 @@ export function NotificationsStep({ progress, onComplete }: StepProps): ReactEle
   return (
     <StepLayout
       progress={progress}
-      icon="notifications-outline"
+      illustration={<ReminderIllustration />}
       title={t("notifications.title")}
       message={t("notifications.message")}
       footer={

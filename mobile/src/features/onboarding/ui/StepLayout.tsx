@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useAnnouncement } from "@/shared/accessibility";
 import { useHardwareBack } from "@/shared/navigation";
 import { createThemedStyles, MIN_TOUCH_SIZE, radius, spacing } from "@/shared/theme";
-import { IconBadge, IconButton, Screen, Text, type IconName } from "@/shared/ui";
+import { IconButton, Screen, Text } from "@/shared/ui";
 
 export interface StepProps {
   progress: { stepIndex: number; stepCount: number; onBack: () => void };
@@ -13,15 +14,23 @@ export interface StepProps {
 interface StepLayoutProps extends PropsWithChildren, Pick<StepProps, "progress"> {
   title: string;
   message: string;
-  icon?: IconName;
+  illustration?: ReactElement;
   footer: ReactNode;
 }
 
-export function StepLayout({ progress, title, message, icon, footer, children }: StepLayoutProps): ReactElement {
+export function StepLayout({
+  progress,
+  title,
+  message,
+  illustration,
+  footer,
+  children,
+}: StepLayoutProps): ReactElement {
   const { t } = useTranslation(["onboarding", "common"]);
   const styles = useStyles();
   const { stepIndex, stepCount, onBack } = progress;
   const canGoBack = stepIndex > 0;
+  useAnnouncement(title);
   useHardwareBack(canGoBack ? onBack : undefined);
 
   return (
@@ -41,9 +50,9 @@ export function StepLayout({ progress, title, message, icon, footer, children }:
           ))}
         </View>
       </View>
-      {icon && (
-        <View style={styles.illustration}>
-          <IconBadge icon={icon} size={144} />
+      {illustration && (
+        <View aria-hidden style={styles.illustration}>
+          {illustration}
         </View>
       )}
       <View style={styles.texts}>

@@ -1,5 +1,4 @@
 import type { Dish, MealSlot } from "@triplate/contract";
-import Fuse from "fuse.js";
 import type { Meal } from "@/entities/meal";
 
 const MAX_RECENT_DISH_COUNT = 6;
@@ -9,22 +8,6 @@ export type MealTypeFilter = MealSlot | "all";
 
 /** A dish, or the key of a section title. */
 export type CatalogRow = Dish | "recent" | "more" | "suggested";
-
-export function createDishIndex(dishes: Dish[]): Fuse<Dish> {
-  return new Fuse(dishes, {
-    keys: [{ name: "name", weight: 3 }, "tags"],
-    threshold: 0.25,
-    ignoreLocation: true,
-    ignoreDiacritics: true,
-  });
-}
-
-/** Every word of `searchText` must match the name or a tag, in any order. */
-export function searchDishes(index: Fuse<Dish>, searchText: string): Dish[] {
-  const words = searchText.trim().split(/\s+/);
-  const $and = words.map(word => ({ $or: ["name", "tags"].map(key => ({ [key]: word })) }));
-  return index.search({ $and }).map(result => result.item);
-}
 
 export function hasMealType(dish: Dish, filter: MealTypeFilter): boolean {
   return filter === "all" || dish.mealTypes.includes(filter);

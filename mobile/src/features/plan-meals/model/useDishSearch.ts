@@ -1,15 +1,8 @@
 import type { Dish, MealSlot } from "@triplate/contract";
 import { useDeferredValue, useMemo, useState } from "react";
 import { usePlan } from "@/entities/meal";
-import {
-  createDishIndex,
-  hasMealType,
-  listBrowseRows,
-  listSuggestionRows,
-  searchDishes,
-  type CatalogRow,
-  type MealTypeFilter,
-} from "./catalogRows";
+import { hasMealType, listBrowseRows, listSuggestionRows, type CatalogRow, type MealTypeFilter } from "./catalogRows";
+import { createDishIndex, searchDishes } from "./searchDishes";
 
 interface SearchResult {
   rows: CatalogRow[];

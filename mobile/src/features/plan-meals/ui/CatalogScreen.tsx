@@ -1,5 +1,5 @@
 import { Redirect, useNavigation } from "expo-router";
-import { useCallback, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { useUploadStatus } from "@/entities/clip";
@@ -26,25 +26,19 @@ function SlotCatalog({ date, slot }: MealKey): ReactElement {
   const isDateEditable = usePlanDates().includes(date);
   const [unconfirmedEdit, setUnconfirmedEdit] = useState<{ dishId: string | null }>();
 
-  const saveDish = useCallback(
-    (dishId: string | null) => {
-      setUnconfirmedEdit(undefined);
-      // A second tap during the closing transition must not navigate back again.
-      if (!navigation.isFocused()) return;
-      if (dishId !== meal?.dishId) editPlan({ date, slot, dishId });
-      navigateBack();
-    },
-    [date, slot, meal, navigation],
-  );
+  function saveDish(dishId: string | null): void {
+    setUnconfirmedEdit(undefined);
+    // A second tap during the closing transition must not navigate back again.
+    if (!navigation.isFocused()) return;
+    if (dishId !== meal?.dishId) editPlan({ date, slot, dishId });
+    navigateBack();
+  }
 
-  const selectDish = useCallback(
-    (dishId: string | null) => {
-      Keyboard.dismiss();
-      if (meal?.status === "failed" && dishId !== meal.dishId) setUnconfirmedEdit({ dishId });
-      else saveDish(dishId);
-    },
-    [meal, saveDish],
-  );
+  function selectDish(dishId: string | null): void {
+    Keyboard.dismiss();
+    if (meal?.status === "failed" && dishId !== meal.dishId) setUnconfirmedEdit({ dishId });
+    else saveDish(dishId);
+  }
 
   const header = { title: t(`title.${slot}`), subtitle: formatLocalDate(date, "long"), navigation: "back" } as const;
 

@@ -39,12 +39,14 @@ export function DishBrowser({ dishes, slot, selectedDishId, onSelect }: DishBrow
               label={option === "all" ? t("allMealTypes") : t(`common:slots.${option}`)}
               isSelected={option === filter}
               onPress={() => setFilter(option)}
+              style={styles.filter}
             />
           ))}
         </ScrollView>
         <OfflineBanner message={t("offline")} />
         {outcome !== "found" && (
           <Banner
+            tone="neutral"
             icon="search"
             message={t("noResults", { searchText: searchText.trim() })}
             action={outcome === "filtered_out" ? { label: t("searchAll"), onPress: () => setFilter("all") } : undefined}
@@ -58,6 +60,7 @@ export function DishBrowser({ dishes, slot, selectedDishId, onSelect }: DishBrow
 
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  filter: { flexGrow: 1, paddingHorizontal: spacing.md },
   filterBar: { marginHorizontal: -spacing.lg },
-  filters: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  filters: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSessionStore } from "@/entities/session";
 import { getErrorMessage } from "@/shared/api";
-import { Banner, Button, Screen, TextField } from "@/shared/ui";
+import { Banner, Button, LegalLinks, Screen, TextField } from "@/shared/ui";
 import { useCodeRequest } from "../model/emailSignIn";
 import { ProviderButtons } from "./ProviderButtons";
 import { WelcomeHero } from "./WelcomeHero";
@@ -51,6 +51,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         returnKeyType="send"
       />
       <Button label={t("email.submit")} isLoading={codeRequest.isPending} onPress={requestCode} />
+      <LegalLinks />
     </>
   );
 

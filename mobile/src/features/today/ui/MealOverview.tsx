@@ -3,26 +3,30 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DishImage, useDish } from "@/entities/dish";
 import { MealStatusChip, type DisplayedMealStatus, type Meal } from "@/entities/meal";
+import { useSettingsQuery } from "@/entities/user";
+import { formatMealTime } from "@/shared/i18n";
 import { cameraColors, radius, spacing } from "@/shared/theme";
 import { Icon, Text } from "@/shared/ui";
 
 export function MealOverview({ meal, status }: { meal: Meal; status: DisplayedMealStatus }): ReactElement {
   const { t } = useTranslation();
   const dish = useDish(meal.dishId);
+  const { data: settings } = useSettingsQuery();
   return (
     <View style={styles.overview}>
-      <View>
-        <DishImage dish={dish} size={104} />
+      <View style={styles.picture}>
+        <DishImage dish={dish} size="100%" />
         <View aria-hidden style={styles.imageLabel}>
-          <Text maxFontSizeMultiplier={1.4} style={styles.imageLabelText}>
+          <Text variant="micro" maxFontSizeMultiplier={1.4} style={styles.imageLabelText}>
             {t("illustrative")}
           </Text>
         </View>
       </View>
       <View style={styles.details}>
         <View style={styles.slotRow}>
-          <Text variant="label" color="muted">
+          <Text variant="label" color="muted" style={styles.slotName}>
             {t(`slots.${meal.slot}`)}
+            {settings && <Text variant="caption" color="muted">{` · ${formatMealTime(settings[meal.slot])}`}</Text>}
           </Text>
           <Icon name="chevron-forward" size={16} color="muted" />
         </View>
@@ -42,6 +46,7 @@ export function MealOverview({ meal, status }: { meal: Meal; status: DisplayedMe
 
 const styles = StyleSheet.create({
   overview: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  picture: { width: "36%" },
   imageLabel: {
     position: "absolute",
     bottom: 0,
@@ -51,8 +56,9 @@ const styles = StyleSheet.create({
     borderTopEndRadius: radius.sm,
     backgroundColor: cameraColors.control,
   },
-  imageLabelText: { fontSize: 11, lineHeight: 16, color: cameraColors.foreground },
+  imageLabelText: { color: cameraColors.foreground },
   details: { flex: 1 },
-  slotRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  slotRow: { flexDirection: "row", alignItems: "center" },
+  slotName: { flex: 1 },
   statusRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm, marginTop: spacing.sm },
 });
