@@ -22,7 +22,7 @@ export async function createApp(dependencies: AppDependencies): Promise<App> {
   const { config, database, logger } = dependencies;
   await seedDishes(database, config.dishPhotoDirectory);
 
-  const app = await createHttpServer(config, logger);
+  const app = createHttpServer(config, logger);
   await registerOpenApi(app);
   await app.register(fastifyStatic, { root: CONSOLE_BUILD_DIRECTORY, prefix: "/console", redirect: true });
   registerHealthRoute(app, dependencies);

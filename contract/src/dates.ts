@@ -13,9 +13,16 @@ export const dateRangeSchema = z
   .refine(range => range.from <= range.to, "from must not be later than to");
 export type DateRange = z.infer<typeof dateRangeSchema>;
 
+// Several times faster than toISOString, which matters to the server's range reads.
+export function formatUtcDate(time: Date): LocalDate {
+  const month = time.getUTCMonth() + 1;
+  const day = time.getUTCDate();
+  return `${time.getUTCFullYear()}-${month < 10 ? "0" : ""}${month}-${day < 10 ? "0" : ""}${day}`;
+}
+
 // Date.parse reads a date-only string as UTC, so this arithmetic is independent of the runtime's time zone.
 export function addDaysToDate(date: LocalDate, dayCount: number): LocalDate {
-  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+  return formatUtcDate(new Date(Date.parse(date) + dayCount * MS_PER_DAY));
 }
 
 export function countDaysBetween(from: LocalDate, to: LocalDate): number {
@@ -24,5 +31,10 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
 
 /** Lists every date of the range, both bounds included. */
 export function listDates({ from, to }: DateRange): LocalDate[] {
-  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addDaysToDate(from, index));
+  const dates: LocalDate[] = [];
+  const lastTimeMs = Date.parse(to);
+  for (let timeMs = Date.parse(from); timeMs <= lastTimeMs; timeMs += MS_PER_DAY) {
+    dates.push(formatUtcDate(new Date(timeMs)));
+  }
+  return dates;
 }

@@ -32,6 +32,7 @@ export function handleError(error: RequestError, request: FastifyRequest, reply:
   if ("retryAfterSeconds" in extensions) reply.header("retry-after", extensions.retryAfterSeconds);
 
   const status = PROBLEM_STATUSES[code];
+  if (status === 401) reply.header("www-authenticate", "Bearer");
   const problem: Problem = { type: "about:blank", title: STATUS_CODES[status] ?? code, status, code, detail: message };
   // Serialized here, so that the route's response schema does not apply.
   reply

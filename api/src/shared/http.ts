@@ -1,5 +1,4 @@
 import type { IncomingMessage, Server, ServerResponse } from "node:http";
-import helmet from "@fastify/helmet";
 import {
   fastify,
   LogController,
@@ -9,6 +8,7 @@ import {
   type FastifyRequest,
 } from "fastify";
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import type { Config } from "./config";
 import { handleError } from "./errorHandler";
 import { isLoopbackHost } from "./loopback";
@@ -18,6 +18,11 @@ const MAX_JSON_BODY_BYTES = 128 * 1024;
 const REQUEST_TIMEOUT_MS = 5 * 60 * 1000;
 
 export type App = FastifyInstance<Server, IncomingMessage, ServerResponse, FastifyBaseLogger, ZodTypeProvider>;
+
+/** A route's `serializerCompiler` for frequent reads. The response schema is then enforced by the type checker only. */
+export function createUncheckedSerializer(): (response: unknown) => string {
+  return JSON.stringify;
+}
 
 async function requireHttps(request: FastifyRequest): Promise<void> {
   if (request.protocol !== "https" && !isLoopbackHost(request.ip)) {
@@ -33,7 +38,7 @@ async function logResponse(request: FastifyRequest, reply: FastifyReply): Promis
 }
 
 /** Creates a server with validation, problem responses, security headers and logging, and no routes. */
-export async function createHttpServer(config: Config, logger: FastifyBaseLogger): Promise<App> {
+export function createHttpServer(config: Config, logger: FastifyBaseLogger): App {
   const app = fastify({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
@@ -52,10 +57,15 @@ export async function createHttpServer(config: Config, logger: FastifyBaseLogger
 
   // The console fetches media with a bearer token and displays it from blob: URLs.
   const mediaSources = ["'self'", "blob:", "data:", new URL(config.publicUrl).origin];
-  await app.register(helmet, {
+  // @fastify/helmet would rebuild this middleware for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       directives: { imgSrc: mediaSources, mediaSrc: mediaSources, upgradeInsecureRequests: null },
     },
+  });
+  app.addHook("onRequest", (request, reply, done) => {
+    reply.header("cache-control", "no-store");
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   if (config.isHttpsRequired) app.addHook("onRequest", requireHttps);
   app.addHook("onResponse", logResponse);

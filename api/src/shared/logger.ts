@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from "pino";
+import pino, { type DestinationStream, type Logger } from "pino";
 
 export type { Logger };
 
@@ -32,8 +32,13 @@ function serializeError(error: unknown): SerializedError {
   };
 }
 
+// Buffered, to save a system call per request. Pino flushes the buffer on exit.
+function createStdoutDestination(): DestinationStream {
+  return pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 });
+}
+
 /** Errors are logged under the `err` key, whose serializer removes personal data. */
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(level: string, destination: DestinationStream = createStdoutDestination()): Logger {
   return pino(
     {
       level,

@@ -1,11 +1,14 @@
-import { subtle } from "node:crypto";
+import { subtle, type webcrypto } from "node:crypto";
 import type { TokenPair } from "@triplate/contract";
 import { addHours } from "date-fns/addHours";
-import { errors, jwtVerify, SignJWT } from "jose";
+import { getUnixTime } from "date-fns/getUnixTime";
+import { errors, jwtVerify, SignJWT, type JWTPayload } from "jose";
+import { LRUCache } from "lru-cache";
 import type { Clock } from "../../shared/clock";
 
 const SESSION_TOKEN_LIFETIME_HOURS = 1;
 const ALGORITHM = "HS256";
+const MAX_CACHED_TOKEN_COUNT = 20_000;
 
 type TokenType = "session" | "refresh";
 export type TokenClaims = { sessionId: string; generation: number };
@@ -20,11 +23,26 @@ function buildToken(claims: TokenClaims, type: TokenType): SignJWT {
   return new SignJWT(claims).setProtectedHeader({ alg: ALGORITHM }).setAudience(type);
 }
 
+export function importSigningKey(secret: string): Promise<webcrypto.CryptoKey> {
+  return subtle.importKey("raw", Buffer.from(secret), { name: "HMAC", hash: "SHA-256" }, false, ["sign", "verify"]);
+}
+
 export async function createTokenSigner(secret: string, clock: Clock): Promise<TokenSigner> {
-  const key = await subtle.importKey("raw", Buffer.from(secret), { name: "HMAC", hash: "SHA-256" }, false, [
-    "sign",
-    "verify",
-  ]);
+  const key = await importSigningKey(secret);
+  // A client sends the same token with every request, and verifying its signature costs more than a query.
+  const verifiedPayloads = new LRUCache<string, TokenClaims & JWTPayload>({ max: MAX_CACHED_TOKEN_COUNT });
+
+  async function verifySignature(token: string, currentDate: Date): Promise<(TokenClaims & JWTPayload) | undefined> {
+    try {
+      const { payload } = await jwtVerify<TokenClaims>(token, key, { algorithms: [ALGORITHM], currentDate });
+      verifiedPayloads.set(token, payload);
+      return payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return undefined;
+      throw error;
+    }
+  }
+
   return {
     async signTokenPair(claims) {
       const expiresAt = addHours(clock.getCurrentTime(), SESSION_TOKEN_LIFETIME_HOURS);
@@ -35,13 +53,9 @@ export async function createTokenSigner(secret: string, clock: Clock): Promise<T
       };
     },
     async verifyToken(token, type) {
-      try {
-        const options = { algorithms: [ALGORITHM], audience: type, currentDate: clock.getCurrentTime() };
-        return (await jwtVerify<TokenClaims>(token, key, options)).payload;
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return undefined;
-        throw error;
-      }
+      const currentTime = clock.getCurrentTime();
+      const payload = verifiedPayloads.get(token) ?? (await verifySignature(token, currentTime));
+      return payload?.aud === type && (payload.exp ?? Infinity) > getUnixTime(currentTime) ? payload : undefined;
     },
   };
 }

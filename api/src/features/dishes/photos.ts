@@ -5,7 +5,7 @@ import sharp from "sharp";
 import { CATALOG_DIRECTORY } from "../../shared/paths";
 import type { DishRow } from "./models";
 
-const PHOTO_EXTENSIONS = ["jpg", "jpeg", "png", "webp", "svg"];
+const PHOTO_EXTENSIONS = ["jpg", "jpeg", "png", "webp"];
 const MAX_PHOTO_SIZE_PX = 768;
 
 export function getDishPhotoUrl(publicUrl: string, dish: Pick<DishRow, "id" | "photoVersion">): string {

@@ -1,4 +1,4 @@
-import { addDaysToDate, type LocalDate } from "@triplate/contract";
+import { addDaysToDate, formatUtcDate, type LocalDate } from "@triplate/contract";
 import { millisecondsInDay } from "date-fns/constants";
 import type { UserRow } from "../users";
 import { getZoneWindow } from "./zoneWindow";
@@ -36,13 +36,13 @@ export function getDayWindow({ timeZone, timeZoneHistory }: UserTimeZones, date:
 
 /** The latest date that has opened at `time`. It never decreases, even after a change to a zone further west. */
 export function getLocalDate(user: UserTimeZones, time: Date): LocalDate {
-  let date = addDaysToDate(time.toISOString().slice(0, 10), 1);
+  let date = addDaysToDate(formatUtcDate(time), 1);
   while (getDayWindow(user, date).opensAt > time) date = addDaysToDate(date, -1);
   return date;
 }
 
 export function getLastClosedDate(user: UserTimeZones, time: Date): LocalDate {
-  let date = time.toISOString().slice(0, 10);
+  let date = formatUtcDate(time);
   while (getDayWindow(user, date).closesAt > time) date = addDaysToDate(date, -1);
   return date;
 }

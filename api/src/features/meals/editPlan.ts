@@ -1,4 +1,11 @@
-import { addDaysToDate, canApplyEvent, PLAN_DAY_COUNT, type PlanEdit, type RejectedPlanEdit } from "@triplate/contract";
+import {
+  addDaysToDate,
+  canApplyEvent,
+  PLAN_DAY_COUNT,
+  type LocalDate,
+  type PlanEdit,
+  type RejectedPlanEdit,
+} from "@triplate/contract";
 import { and, eq } from "drizzle-orm";
 import { acquireAdvisoryLock, type Database, type Transaction } from "../../shared/database";
 import { ProblemError } from "../../shared/problem";
@@ -8,7 +15,7 @@ import { getLastClosedDate, getLocalDate } from "./dayWindow";
 import { plannedMeals } from "./models";
 import { applyMealEvent } from "./transitions";
 
-function assertDateInPlan(user: UserRow, date: string, currentTime: Date): void {
+function assertDateInPlan(user: UserRow, date: LocalDate, currentTime: Date): void {
   const firstDate = addDaysToDate(getLastClosedDate(user, currentTime), 1);
   const lastDate = addDaysToDate(getLocalDate(user, currentTime), PLAN_DAY_COUNT - 1);
   if (date < firstDate || date > lastDate) {

@@ -1,26 +1,25 @@
-import type { DateRange, PlannedMeal } from "@triplate/contract";
-import { and, between, eq, sql } from "drizzle-orm";
-import type { Database } from "../../shared/database";
-import { plannedMeals } from "./models";
+import type { DateRange } from "@triplate/contract";
+import { prepareRowQuery, type Database } from "../../shared/database";
 
-type PlanReader = (userId: string, range: DateRange) => Promise<PlannedMeal[]>;
+/** Resolves to PlannedMeal[] as JSON text. */
+type PlanReader = (userId: string, range: DateRange) => Promise<string>;
+
+// PostgreSQL renders the JSON, because parsing and serializing the rows in Node would triple the request's CPU time.
+const PLAN_QUERY = `
+  select array_to_json(array(
+    select meal from (
+      select id, user_id as "userId", date, slot, dish_id as "dishId", status, latest_clip as "latestClip",
+        to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"
+      from planned_meals
+      where user_id = $1 and date between $2 and $3
+    ) as meal
+    order by date, slot
+  ))::text as json
+`;
 
 export function createPlanReader(database: Database): PlanReader {
-  const { id, date, slot, dishId, status, latestClip, updatedAt } = plannedMeals;
-  const query = database
-    .select({ id, date, slot, dishId, status, latestClip, updatedAt })
-    .from(plannedMeals)
-    .where(
-      and(
-        eq(plannedMeals.userId, sql.placeholder("userId")),
-        between(date, sql.placeholder("from"), sql.placeholder("to")),
-      ),
-    )
-    .orderBy(date, slot)
-    .prepare("plan");
-
-  return async function readPlan(userId, range) {
-    const meals = await query.execute({ userId, ...range });
-    return meals.map(meal => ({ ...meal, userId, updatedAt: meal.updatedAt.toISOString() }));
+  const queryPlan = prepareRowQuery<{ json: string }>(database, "plan", PLAN_QUERY);
+  return async function readPlan(userId, { from, to }) {
+    return (await queryPlan(userId, from, to)).json;
   };
 }

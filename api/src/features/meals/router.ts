@@ -1,4 +1,5 @@
-import { planEditsSchema, plannedMealSchema } from "@triplate/contract";
+import { planEditsSchema, plannedMealSchema, type DateRange } from "@triplate/contract";
+import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import type { Clock } from "../../shared/clock";
 import type { Database } from "../../shared/database";
@@ -12,16 +13,21 @@ export function registerMealRoutes(app: App, { database, clock }: { database: Da
   const onRequest = app.authenticateUser;
   const schema = { querystring: dateRangeQuerySchema, response: { 200: z.array(plannedMealSchema) } };
 
-  app.get("/plan", { onRequest, schema: { ...schema, summary: "List the planned meals" } }, request =>
-    readPlan(request.user.id, request.query),
+  async function sendPlan(reply: FastifyReply, userId: string, range: DateRange): Promise<void> {
+    const planJson = await readPlan(userId, range);
+    await reply.type("application/json; charset=utf-8").send(planJson);
+  }
+
+  app.get("/plan", { onRequest, schema: { ...schema, summary: "List the planned meals" } }, (request, reply) =>
+    sendPlan(reply, request.user.id, request.query),
   );
 
   app.put(
     "/plan",
     { onRequest, schema: { ...schema, summary: "Edit slots of the plan", body: planEditsSchema } },
-    async request => {
+    async (request, reply) => {
       await editPlan(database, request.user, request.body, clock.getCurrentTime());
-      return readPlan(request.user.id, request.query);
+      return sendPlan(reply, request.user.id, request.query);
     },
   );
 }

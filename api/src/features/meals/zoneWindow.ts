@@ -1,10 +1,12 @@
 import { tzOffset } from "@date-fns/tz";
 import type { LocalDate } from "@triplate/contract";
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { LRUCache } from "lru-cache";
 
 const CLOSING_HOUR = 3;
+const MAX_CACHED_WINDOW_COUNT = 50_000;
 
-export interface ZoneWindow {
+interface ZoneWindow {
   opensAtMs: number;
   closesAtMs: number;
 }
@@ -30,11 +32,24 @@ function listInstants(timeZone: string, localTimeMs: number): number[] {
   return [instantMs];
 }
 
-/** The logging window of `date` for an account that stays in `timeZone`. */
-export function getZoneWindow(timeZone: string, date: LocalDate): ZoneWindow {
+function calculateZoneWindow(timeZone: string, date: LocalDate): ZoneWindow {
   const midnightMs = Date.parse(date);
   return {
     opensAtMs: Math.min(...listInstants(timeZone, midnightMs)),
     closesAtMs: Math.max(...listInstants(timeZone, midnightMs + millisecondsInDay + CLOSING_HOUR * millisecondsInHour)),
   };
+}
+
+// Each offset lookup goes through Intl, and all users of a zone request the same dates.
+const cachedWindows = new LRUCache<string, ZoneWindow>({ max: MAX_CACHED_WINDOW_COUNT });
+
+/** The logging window of `date` for an account that stays in `timeZone`. */
+export function getZoneWindow(timeZone: string, date: LocalDate): ZoneWindow {
+  const key = `${timeZone} ${date}`;
+  let window = cachedWindows.get(key);
+  if (!window) {
+    window = calculateZoneWindow(timeZone, date);
+    cachedWindows.set(key, window);
+  }
+  return window;
 }

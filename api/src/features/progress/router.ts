@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Clock } from "../../shared/clock";
 import type { Database } from "../../shared/database";
 import { dateRangeQuerySchema } from "../../shared/dateRange";
-import type { App } from "../../shared/http";
+import { createUncheckedSerializer, type App } from "../../shared/http";
 import { createDaysReader } from "./readDays";
 import { createNutritionReader } from "./readNutrition";
 import { createStreakReader } from "./readStreak";
@@ -12,13 +12,13 @@ export function registerProgressRoutes(app: App, { database, clock }: { database
   const readDays = createDaysReader(database);
   const readStreak = createStreakReader(database);
   const readNutrition = createNutritionReader(database);
-  const onRequest = app.authenticateUser;
+  const options = { onRequest: app.authenticateUser, serializerCompiler: createUncheckedSerializer };
   const querystring = dateRangeQuerySchema;
 
   app.get(
     "/days",
     {
-      onRequest,
+      ...options,
       schema: { summary: "List the day records", querystring, response: { 200: z.array(dayRecordSchema) } },
     },
     request => readDays(request.user, request.query, clock.getCurrentTime()),
@@ -26,14 +26,14 @@ export function registerProgressRoutes(app: App, { database, clock }: { database
 
   app.get(
     "/streak",
-    { onRequest, schema: { summary: "Get the streak", response: { 200: streakStatsSchema } } },
+    { ...options, schema: { summary: "Get the streak", response: { 200: streakStatsSchema } } },
     request => readStreak(request.user, clock.getCurrentTime()),
   );
 
   app.get(
     "/nutrition",
     {
-      onRequest,
+      ...options,
       schema: { summary: "Sum the nutrients of done meals", querystring, response: { 200: nutritionSummarySchema } },
     },
     request => readNutrition(request.user, request.query, clock.getCurrentTime()),
