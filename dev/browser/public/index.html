@@ -22,6 +22,9 @@
         display: flex;
         height: 100%;
       }
+      textarea {
+        field-sizing: content;
+      }
       input:focus,
       textarea:focus {
         outline: none;

@@ -16,7 +16,7 @@ export async function startPreviewServer() {
   await server.register(fastifyStatic, { root: outputDirectory });
   server.setNotFoundHandler((_, reply) => reply.sendFile("index.html"));
   return {
-    url: await server.listen({ host: "127.0.0.1" }),
+    url: await server.listen({ host: "127.0.0.1", port: 0 }),
     async stopServer() {
       await server.close();
       await rm(outputDirectory, { recursive: true });
