@@ -52,11 +52,11 @@ export function getDatabaseError(error: unknown): pg.DatabaseError | undefined {
   return cause instanceof pg.DatabaseError ? cause : undefined;
 }
 
-/** Prepares a query that always returns one row. It bypasses drizzle's result mapping, for the most frequent reads. */
-export function prepareRowQuery<Row extends pg.QueryResultRow>(
+/** A prepared statement without drizzle's result mapping, for the most frequent reads. */
+export function prepareQuery<Row extends pg.QueryResultRow>(
   database: Database,
   name: string,
   text: string,
-): (...values: unknown[]) => Promise<Row> {
-  return async (...values) => (await database.$client.query<Row>({ name, text, values })).rows[0]!;
+): (...values: unknown[]) => Promise<Row[]> {
+  return async (...values) => (await database.$client.query<Row>({ name, text, values })).rows;
 }

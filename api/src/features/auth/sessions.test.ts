@@ -13,8 +13,12 @@ beforeEach(async () => {
   session = await signInByEmail(api);
 });
 
+function getUserWithToken(token: string) {
+  return api.app.inject({ url: "/me", headers: { authorization: `Bearer ${token}` } });
+}
+
 async function getStatusWithToken(token: string) {
-  return (await api.app.inject({ url: "/me", headers: { authorization: `Bearer ${token}` } })).statusCode;
+  return (await getUserWithToken(token)).statusCode;
 }
 
 async function refreshTokens(refreshToken: string) {
@@ -30,7 +34,25 @@ describe("session token", () => {
     expect(await getStatusWithToken(session.sessionToken)).toBe(200);
   });
 
+  it("resolves each of several concurrent requests to its own user", async () => {
+    const [revokedSession, otherSession] = [await signInByEmail(api), await signInByEmail(api)];
+    await postSignOut(revokedSession.refreshToken);
+    const tokens = [otherSession, revokedSession, session, otherSession].map(({ sessionToken }) => sessionToken);
+    // Tokens that are already verified reach the session query in the same event loop iteration.
+    await Promise.all(tokens.map(getUserWithToken));
+
+    const responses = await Promise.all(tokens.map(getUserWithToken));
+
+    expect(responses.map(response => response.json().id)).toEqual([
+      otherSession.user.id,
+      undefined,
+      session.user.id,
+      otherSession.user.id,
+    ]);
+  });
+
   it("expires after one hour", async () => {
+    await getUserWithToken(session.sessionToken);
     api.clock.advanceTime({ hours: 1 });
 
     expect(await getStatusWithToken(session.sessionToken)).toBe(401);

@@ -1,5 +1,5 @@
 import type { DateRange } from "@triplate/contract";
-import { prepareRowQuery, type Database } from "../../shared/database";
+import { prepareQuery, type Database } from "../../shared/database";
 
 /** Resolves to PlannedMeal[] as JSON text. */
 type PlanReader = (userId: string, range: DateRange) => Promise<string>;
@@ -18,8 +18,9 @@ const PLAN_QUERY = `
 `;
 
 export function createPlanReader(database: Database): PlanReader {
-  const queryPlan = prepareRowQuery<{ json: string }>(database, "plan", PLAN_QUERY);
+  const queryPlan = prepareQuery<{ json: string }>(database, "plan", PLAN_QUERY);
   return async function readPlan(userId, { from, to }) {
-    return (await queryPlan(userId, from, to)).json;
+    const [plan] = await queryPlan(userId, from, to);
+    return plan!.json;
   };
 }
