@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from "react";
 import type { CameraPreviewProps } from "@/shared/video";
 import { closeCameraStream, openCameraStream, useCameraImageStore } from "./cameraStream";
-import { recordStream } from "./recordStream";
+import { recordVideo } from "./recordVideo";
 
 const VIDEO_STYLE = { position: "absolute", width: "100%", height: "100%", objectFit: "cover" } as const;
 
@@ -11,7 +11,7 @@ export function BrowserCameraPreview({ ref, onReady, onError }: CameraPreviewPro
   const reportError = useEffectEvent(onError);
 
   useImperativeHandle(ref, () => ({
-    recordClip: stopSignal => recordStream(videoRef.current?.srcObject as MediaStream, stopSignal),
+    recordClip: stopSignal => recordVideo(videoRef.current!, stopSignal),
   }));
 
   useEffect(() => {

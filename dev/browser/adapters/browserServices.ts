@@ -12,7 +12,7 @@ export function createBrowserServices(apiBaseUrl: string): Omit<AppServices, "cl
     apiBaseUrl,
     tokenStorage: browserTokenStorage,
     camera: browserCamera,
-    // MediaRecorder's output is already far below MAX_CLIP_BYTES.
+    // The preview's recording is already far below MAX_CLIP_BYTES.
     videoCompressor: { compressVideo: async sourceUri => sourceUri },
     clipFiles: browserClipFiles,
     reminders: browserReminders,
