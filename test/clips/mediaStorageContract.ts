@@ -28,19 +28,19 @@ export function defineMediaStorageTests(getStorage: () => MediaStorage): void {
     expect(await getStorage().readFile(`${randomUUID()}/video.mp4`)).toBeUndefined();
   });
 
-  it("deletes every file of a user", async () => {
+  it("deletes every file below a directory", async () => {
     const userId = randomUUID();
     const keys = [await saveTestFile(userId), await saveTestFile(userId)];
 
-    await getStorage().deleteUserFiles(userId);
+    await getStorage().deleteDirectory(userId);
 
     expect(await Promise.all(keys.map(key => getStorage().readFile(key)))).toEqual([undefined, undefined]);
   });
 
-  it("keeps the files of other users", async () => {
+  it("keeps the files of other directories", async () => {
     const key = await saveTestFile(randomUUID());
 
-    await getStorage().deleteUserFiles(randomUUID());
+    await getStorage().deleteDirectory(randomUUID());
 
     expect(await getStorage().readFile(key)).toBeDefined();
   });

@@ -33,7 +33,7 @@ export async function recordVerdict(
 ): Promise<boolean> {
   const { clip, source, result } = verdict;
   const event = getMealEvent(verdict);
-  const meal = await lockMeal(transaction, clip.plannedMealId);
+  const meal = clip.plannedMealId ? await lockMeal(transaction, clip.plannedMealId) : undefined;
   if (meal?.latestClip?.id !== clip.id || !canApplyEvent(meal.status, event)) return false;
 
   await transaction.insert(mealChecks).values({ ...result, clipId: clip.id, source, createdAt: currentTime });

@@ -191,11 +191,12 @@ describe("POST /clips logging window of 2027-01-15 UTC", () => {
       yield Buffer.from(await form.arrayBuffer());
     }
 
-    const response = await api.app
-      .inject()
-      .post("/clips")
-      .headers({ ...(await user.getAuthHeaders()), "content-type": form.headers.get("content-type") })
-      .body(Readable.from(streamBodyAfterClosing()));
+    const response = await api.app.inject({
+      method: "POST",
+      url: "/clips",
+      headers: { ...(await user.getAuthHeaders()), "content-type": form.headers.get("content-type") },
+      body: Readable.from(streamBodyAfterClosing()),
+    });
     await waitForVerdict(user, response.json().clipId);
 
     expect((await fetchMeal(user, meal)).status).toBe("done");

@@ -19,7 +19,7 @@ export async function assertVideoUnused(transaction: Transaction, clip: ClipRow)
         eq(mealClips.userId, clip.userId),
         eq(mealClips.contentHash, clip.contentHash),
         eq(mealClips.id, sql`(${plannedMeals.latestClip} ->> 'id')::uuid`),
-        ne(plannedMeals.id, clip.plannedMealId),
+        ne(mealClips.id, clip.id),
         inArray(plannedMeals.status, ["checking", "under_review", "done"]),
       ),
     );

@@ -9,5 +9,6 @@ export {
 export { readClipVideo, SAVE_STILLS_TASK, saveStills, saveThumbnail, shareClipWithReviewers } from "./clipImages";
 export { assertVideoUnused } from "./duplicateVideo";
 export { mealClips, pendingChecks, type ClipRow } from "./models";
+export { deleteOrphanedClips } from "./orphanedClips";
 export { getOwnClip, lockOwnMeal } from "./ownership";
 export { registerClipRoutes } from "./router";

@@ -1,17 +1,17 @@
 import type { ClipRow } from "./models";
 
-function getKeyPrefix(clip: ClipRow): string {
+export function getDirectoryKey(clip: ClipRow): string {
   return `${clip.userId}/${clip.id}`;
 }
 
 export function getVideoKey(clip: ClipRow): string {
-  return `${getKeyPrefix(clip)}/video.mp4`;
+  return `${getDirectoryKey(clip)}/video.mp4`;
 }
 
 export function getThumbnailKey(clip: ClipRow): string {
-  return `${getKeyPrefix(clip)}/thumbnail.jpg`;
+  return `${getDirectoryKey(clip)}/thumbnail.jpg`;
 }
 
 export function getStillKey(clip: ClipRow, frameIndex: number): string {
-  return `${getKeyPrefix(clip)}/still-${frameIndex}.jpg`;
+  return `${getDirectoryKey(clip)}/still-${frameIndex}.jpg`;
 }

@@ -27,10 +27,10 @@ await openReview(owner, reviewedMeal);
 await vi.waitUntil(async () => (await fetchMedia(owner, reviewedMeal, "frames/2")).statusCode === 200, 30_000);
 
 async function fetchMedia(user, meal, mediaPath, headers = {}) {
-  return api.app
-    .inject()
-    .get(`/clips/${meal.latestClip.id}/${mediaPath}`)
-    .headers({ ...(await user.getAuthHeaders()), ...headers });
+  return api.app.inject({
+    url: `/clips/${meal.latestClip.id}/${mediaPath}`,
+    headers: { ...(await user.getAuthHeaders()), ...headers },
+  });
 }
 
 describe("GET /clips/:id/video", () => {

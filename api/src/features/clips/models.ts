@@ -12,9 +12,8 @@ export const mealClips = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
-    plannedMealId: uuid()
-      .notNull()
-      .references(() => plannedMeals.id, { onDelete: "cascade" }),
+    /** Null once the meal's slot has been cleared. The row remains until its files are deleted. */
+    plannedMealId: uuid().references(() => plannedMeals.id, { onDelete: "set null" }),
     /** The meal's dish at the time of the upload. */
     dishId: text()
       .notNull()

@@ -5,6 +5,7 @@ import type { Config } from "../../shared/config";
 import type { Database } from "../../shared/database";
 import type { Logger } from "../../shared/logger";
 import type { Mailer } from "../../shared/mailer";
+import { listOpenReports } from "../coach";
 import { listOpenReviews } from "./listOpenReviews";
 import { reviewerNotifications } from "./models";
 
@@ -19,7 +20,8 @@ interface NotificationDependencies {
 async function notifyReviewer(dependencies: NotificationDependencies, reviewerEmail: string): Promise<void> {
   const { config, database, clock, mailer } = dependencies;
   const openReviews = await listOpenReviews(dependencies, reviewerEmail);
-  if (openReviews.length === 0) return;
+  const openReports = await listOpenReports(database);
+  if (openReviews.length + openReports.length === 0) return;
 
   const sentAt = clock.getCurrentTime();
   // A failed delivery rolls `sentAt` back, so that the next run retries.
@@ -35,13 +37,18 @@ async function notifyReviewer(dependencies: NotificationDependencies, reviewerEm
     if (rowCount === 0) return;
     await mailer.sendMail({
       to: reviewerEmail,
-      subject: "Triplate: meals are waiting for review",
-      text: `Meals in your queue: ${openReviews.length}\n\nOpen the review console: ${config.publicUrl}/console/\n`,
+      subject: "Triplate: your review queue has work waiting",
+      text: [
+        `Meals to review: ${openReviews.length}`,
+        `Reported coach messages: ${openReports.length}`,
+        "",
+        `Open the review console: ${config.publicUrl}/console/`,
+      ].join("\n"),
     });
   });
 }
 
-/** E-mails each reviewer whose queue is not empty, at most once an hour. */
+/** E-mails each reviewer who has open reviews or coach reports waiting, at most once an hour. */
 export async function notifyReviewers(dependencies: NotificationDependencies): Promise<void> {
   for (const reviewerEmail of dependencies.config.reviewerEmails) {
     await notifyReviewer(dependencies, reviewerEmail).catch((error: unknown) =>

@@ -10,8 +10,10 @@ import {
   REVIEWER_EMAIL,
   TEST_TIME,
 } from "../../../../test/support";
+import { createMessageReport } from "../../../../test/support/testCoach";
 import { extractFrames } from "../../shared/video/extractFrames";
 import { runCheckJob } from "../checks";
+import { messageReports } from "../coach";
 import { users } from "../users";
 import { reviewRequests } from "./models";
 import { notifyReviewers } from "./notifyReviewers";
@@ -27,6 +29,7 @@ let user;
 beforeEach(async () => {
   api.clock.setTime(TEST_TIME);
   await api.database.delete(reviewRequests);
+  await api.database.delete(messageReports);
   user = await createTestUser(api);
 });
 
@@ -116,10 +119,18 @@ describe("notifyReviewers", () => {
     ]);
   });
 
+  it("sends an e-mail when only a coach report is open", async () => {
+    await createMessageReport(user, { reason: "wrong" });
+
+    await runNotification();
+
+    expect(api.inbox.listMails(recipient)).toMatchObject([{ text: expect.stringContaining("coach messages: 1") }]);
+  });
+
   it.each([
     [59, 1],
     [60, 2],
-  ])("has, after a second run %i minutes later, sent %i e-mails", async (minutes, expectedCount) => {
+  ])("with two runs %i minutes apart, sends %i in total", async (minutes, expectedCount) => {
     await createOpenReview(user);
     await runNotification();
     api.clock.advanceTime({ minutes });

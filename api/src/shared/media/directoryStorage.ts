@@ -27,8 +27,8 @@ export function createDirectoryStorage(mediaDirectory: string): MediaStorage {
       }
     },
 
-    deleteUserFiles(userId: string): Promise<void> {
-      return fs.rm(path.join(mediaDirectory, userId), { recursive: true, force: true });
+    deleteDirectory(directoryKey: string): Promise<void> {
+      return fs.rm(path.join(mediaDirectory, directoryKey), { recursive: true, force: true });
     },
   };
 }

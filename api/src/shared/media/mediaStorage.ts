@@ -4,5 +4,6 @@ export interface MediaStorage {
   saveFile(key: string, data: Buffer): Promise<void>;
   /** Returns undefined if no file has this key. */
   readFile(key: string): Promise<Buffer | undefined>;
-  deleteUserFiles(userId: string): Promise<void>;
+  /** Deletes every file whose key starts with `directoryKey` and a slash. */
+  deleteDirectory(directoryKey: string): Promise<void>;
 }

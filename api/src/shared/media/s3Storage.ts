@@ -36,8 +36,8 @@ export function createS3Storage({ endpoint, bucket, accessKey, secretKey, region
       }
     },
 
-    async deleteUserFiles(userId: string): Promise<void> {
-      for await (const object of client.listObjectsV2(bucket, `${userId}/`, true)) {
+    async deleteDirectory(directoryKey: string): Promise<void> {
+      for await (const object of client.listObjectsV2(bucket, `${directoryKey}/`, true)) {
         await client.removeObject(bucket, object.name);
       }
     },

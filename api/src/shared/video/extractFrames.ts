@@ -12,19 +12,33 @@ const MAX_SEQUENTIAL_FRAME_COUNT = 90;
 
 registerMediabunnyServer({ hardwareContext: null });
 
-async function selectTimestamps(track: InputVideoTrack): Promise<number[]> {
+async function selectPackets(track: InputVideoTrack): Promise<EncodedPacket[]> {
   const packets: EncodedPacket[] = [];
   for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, { metadataOnly: true })) {
     if (packet.timestamp >= 0) packets.push(packet);
   }
+  if (packets.length < CLIP_FRAME_COUNT) {
+    throw new Error(`Video must have at least ${CLIP_FRAME_COUNT} frames, got ${packets.length}.`);
+  }
+  packets.sort((a, b) => a.timestamp - b.timestamp);
+
   const keyframes = packets.filter(packet => packet.type === "key");
   const candidates = keyframes.length >= CLIP_FRAME_COUNT ? keyframes : packets.slice(0, MAX_SEQUENTIAL_FRAME_COUNT);
-  if (candidates.length < CLIP_FRAME_COUNT) {
-    throw new Error(`Video must have at least ${CLIP_FRAME_COUNT} frames, got ${candidates.length}.`);
+  const step = candidates.length / CLIP_FRAME_COUNT;
+  return Array.from({ length: CLIP_FRAME_COUNT }, (_, index) => candidates[Math.floor(index * step)]!);
+}
+
+async function decodePackets(
+  track: InputVideoTrack,
+  packets: EncodedPacket[],
+  shortSidePixels: number,
+): Promise<Frame[]> {
+  const frames: Frame[] = [];
+  for await (const sample of new VideoSampleSink(track).samplesAtTimestamps(packets.map(packet => packet.timestamp))) {
+    if (!sample) throw new Error(`Decoder returned no sample at ${packets[frames.length]?.timestamp} s.`);
+    frames.push(await scaleSample(sample, shortSidePixels).finally(() => sample.close()));
   }
-  const timestamps = candidates.map(packet => packet.timestamp).sort((a, b) => a - b);
-  const step = timestamps.length / CLIP_FRAME_COUNT;
-  return Array.from({ length: CLIP_FRAME_COUNT }, (_, index) => timestamps[Math.floor(index * step)]!);
+  return frames;
 }
 
 /**
@@ -39,12 +53,10 @@ export async function extractFrames(
   // Disposing of the input makes the pending decode throw.
   const timeout = setTimeout(() => track.input.dispose(), DECODE_TIMEOUT_MS);
   try {
-    const frames: Frame[] = [];
-    for await (const sample of new VideoSampleSink(track).samplesAtTimestamps(await selectTimestamps(track))) {
-      if (!sample) throw new Error(`Decoder returned no sample for frame ${frames.length}.`);
-      frames.push(await scaleSample(sample, shortSidePixels).finally(() => sample.close()));
-    }
-    return frames;
+    const packets = await selectPackets(track);
+    // Keyframes depend on no other frame, so each gets its own decoder and they run in parallel.
+    const batches = packets.every(packet => packet.type === "key") ? packets.map(packet => [packet]) : [packets];
+    return (await Promise.all(batches.map(batch => decodePackets(track, batch, shortSidePixels)))).flat();
   } finally {
     clearTimeout(timeout);
     track.input.dispose();

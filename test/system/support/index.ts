@@ -1,0 +1,4 @@
+export * from "./fakeCheckerDishes";
+export * from "./httpUser";
+export * from "./serverProcess";
+export * from "./testServers";
