@@ -109,7 +109,7 @@ describe("with the permission granted", () => {
   it("cancels only the reminders of a slot that is switched off", async () => {
     await renderApp({ url: "/settings" });
 
-    fireEvent(screen.getByRole("switch", { name: "Lunch reminder" }), "valueChange", false);
+    fireEvent(screen.getByLabelText("Lunch reminder"), "valueChange", false);
     await flushUpdates();
 
     const scheduledSlots = new Set(listPendingRequests("meal").map(request => request.content.data.slot));

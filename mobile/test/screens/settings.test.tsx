@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
 import { router } from "expo-router";
 import { shareAsync } from "expo-sharing";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import { nativeTokenStorage } from "@/shared/token-storage/native";
 import { listFileUris } from "../mocks/expoFileSystem";
 import { GRANTED_PERMISSION, mockNotifications } from "../mocks/expoNotifications";
@@ -29,8 +29,8 @@ function renderSettings() {
   return renderApp({ url: "/settings" });
 }
 
-async function setSwitch(name, isOn) {
-  fireEvent(screen.getByRole("switch", { name }), "valueChange", isOn);
+async function setSwitch(label, isOn) {
+  fireEvent(screen.getByLabelText(label), "valueChange", isOn);
   await flushUpdates();
 }
 
@@ -82,7 +82,7 @@ describe("navigation", () => {
   ])("opens the API's page for %s", async (name, path) => {
     await renderSettings();
 
-    await pressButton(name);
+    fireEvent.press(screen.getByRole("link", { name }));
 
     expect(Linking.openURL).toHaveBeenCalledWith(`${API_BASE_URL}/${path}`);
   });
@@ -145,7 +145,7 @@ describe("saving", () => {
 
     await setSwitch("Lunch reminder", false);
 
-    expect(screen.getByRole("switch", { name: "Lunch reminder" })).toBeChecked();
+    expect(screen.getByLabelText("Lunch reminder")).toHaveProp(Platform.select({ ios: "value", android: "on" }), true);
     expect(screen.getByText(/Your change wasn't saved/)).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useUserQuery } from "@/entities/user";
 import { ListRow, ListSection } from "@/shared/ui";
 import { DeletionDialog } from "./DeletionDialog";
+import { ExportRow } from "./ExportRow";
 import { SignOutDialog } from "./SignOutDialog";
 
 export function AccountSection(): ReactElement {
@@ -17,6 +18,7 @@ export function AccountSection(): ReactElement {
   return (
     <>
       <ListSection title={t("account")}>
+        <ExportRow />
         <ListRow
           icon="log-out-outline"
           title={t("signOut.action")}

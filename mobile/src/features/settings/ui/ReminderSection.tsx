@@ -25,22 +25,23 @@ export function ReminderSection({ remindersOn, onChange }: ReminderSectionProps)
         const slotName = t(`common:slots.${slot}`);
         const isOn = isPermitted && remindersOn[slot];
         return (
-          <ListRow
-            key={slot}
-            icon={isOn ? "notifications-outline" : "notifications-off-outline"}
-            title={slotName}
-            trailing={
-              <Switch
-                aria-label={t("reminders.switchLabel", { slot: slotName })}
-                value={isOn}
-                disabled={!isPermitted}
-                onValueChange={value => onChange({ ...remindersOn, [slot]: value })}
-                trackColor={{ true: colors.primary, false: colors.borderStrong }}
-                thumbColor="white"
-                style={styles.switch}
-              />
-            }
-          />
+          <View key={slot} style={!isPermitted && styles.disabledRow}>
+            <ListRow
+              icon={isOn ? "notifications-outline" : "notifications-off-outline"}
+              title={slotName}
+              trailing={
+                <Switch
+                  accessibilityLabel={t("reminders.switchLabel", { slot: slotName })}
+                  value={isOn}
+                  disabled={!isPermitted}
+                  onValueChange={value => onChange({ ...remindersOn, [slot]: value })}
+                  trackColor={{ true: colors.secondary, false: colors.borderStrong }}
+                  thumbColor="white"
+                  style={styles.switch}
+                />
+              }
+            />
+          </View>
         );
       })}
     </ListSection>
@@ -69,6 +70,7 @@ function PermissionNotice(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  disabledRow: { opacity: 0.6 },
   notice: { padding: spacing.sm },
   // On iOS, Switch defaults to alignSelf: flex-start.
   switch: { alignSelf: "center" },

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Disclaimers, usePremiumStatus, useSettingsQuery } from "@/entities/user";
-import { ListRow, ListSection, OfflineBanner, QueryFallback, Screen } from "@/shared/ui";
+import { spacing } from "@/shared/theme";
+import { LegalLinks, ListRow, ListSection, OfflineBanner, QueryFallback, Screen, Text } from "@/shared/ui";
 import { AccountSection } from "./AccountSection";
-import { DataSection } from "./DataSection";
 import { ScheduleSections } from "./ScheduleSections";
 
 export function SettingsScreen(): ReactElement {
@@ -27,9 +28,19 @@ export function SettingsScreen(): ReactElement {
       ) : (
         <QueryFallback query={settingsQuery} />
       )}
-      <DataSection />
       <AccountSection />
-      <Disclaimers />
+      <View style={styles.disclaimers}>
+        <Text role="heading" variant="label" color="muted" style={styles.disclaimersTitle}>
+          {t("disclaimers")}
+        </Text>
+        <Disclaimers />
+      </View>
+      <LegalLinks />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  disclaimers: { gap: spacing.sm },
+  disclaimersTitle: { paddingHorizontal: spacing.xs },
+});

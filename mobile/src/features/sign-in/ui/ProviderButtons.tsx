@@ -24,7 +24,7 @@ export function ProviderButtons(): ReactElement | null {
       {identityProviders.map(provider => (
         <provider.SignInButton key={provider.name} onPress={() => handlePress(provider)} />
       ))}
-      <Text variant="caption" color="muted" align="center" aria-live="polite">
+      <Text variant="caption" color="muted" align="center" accessibilityLiveRegion="polite">
         {isPending ? t("providers.signingIn") : t("providers.emailAlternative")}
       </Text>
     </View>
