@@ -32,6 +32,12 @@ describe("extractFrames", () => {
     expect((await extractFrames(clip)).map(readFrameIndex)).toEqual([0, 10, 20]);
   });
 
+  it("selects evenly spaced keyframes when the video has many", async () => {
+    const clip = await encodeClip({ renderFrame: renderIndexedFrame, keyframeIntervalSeconds: 0.5 });
+
+    expect((await extractFrames(clip)).map(readFrameIndex)).toEqual([0, 10, 20]);
+  });
+
   it("scales the short side to 256 pixels and keeps the aspect ratio", async () => {
     const [frame] = await extractFrames(await encodeClip({ width: 720, height: 1280, framesPerSecond: 1 }));
 

@@ -1,32 +1,17 @@
 import { registerMediabunnyServer } from "@mediabunny/server";
-import { CLIP_FRAME_COUNT } from "@triplate/contract";
-import { EncodedPacketSink, VideoSampleSink, type EncodedPacket, type InputVideoTrack } from "mediabunny";
+import { VideoSampleSink, type EncodedPacket, type InputVideoTrack } from "mediabunny";
+import { AV_LOG_QUIET, Log } from "node-av";
 import type { Frame } from "./frame";
 import { scaleSample } from "./scaleSample";
+import { selectPackets } from "./selectPackets";
 import { openVideoTrack } from "./videoTrack";
 
 const DEFAULT_SHORT_SIDE_PIXELS = 256;
 const DECODE_TIMEOUT_MS = 20_000;
-/** A frame that is not a keyframe needs all frames before it decoded. This bounds that cost at high frame rates. */
-const MAX_SEQUENTIAL_FRAME_COUNT = 90;
 
 registerMediabunnyServer({ hardwareContext: null });
-
-async function selectPackets(track: InputVideoTrack): Promise<EncodedPacket[]> {
-  const packets: EncodedPacket[] = [];
-  for await (const packet of new EncodedPacketSink(track).packets(undefined, undefined, { metadataOnly: true })) {
-    if (packet.timestamp >= 0) packets.push(packet);
-  }
-  if (packets.length < CLIP_FRAME_COUNT) {
-    throw new Error(`Video must have at least ${CLIP_FRAME_COUNT} frames, got ${packets.length}.`);
-  }
-  packets.sort((a, b) => a.timestamp - b.timestamp);
-
-  const keyframes = packets.filter(packet => packet.type === "key");
-  const candidates = keyframes.length >= CLIP_FRAME_COUNT ? keyframes : packets.slice(0, MAX_SEQUENTIAL_FRAME_COUNT);
-  const step = candidates.length / CLIP_FRAME_COUNT;
-  return Array.from({ length: CLIP_FRAME_COUNT }, (_, index) => candidates[Math.floor(index * step)]!);
-}
+// FFmpeg would write plain text between the JSON log lines. Its errors are still thrown.
+Log.setLevel(AV_LOG_QUIET);
 
 async function decodePackets(
   track: InputVideoTrack,
@@ -42,7 +27,7 @@ async function decodePackets(
 }
 
 /**
- * Decodes CLIP_FRAME_COUNT distinct, evenly spaced, upright frames: keyframes if the video has enough of them.
+ * Decodes CLIP_FRAME_COUNT distinct, upright frames.
  * The decoder is native code that can crash the process, so the API process must not call this.
  */
 export async function extractFrames(

@@ -12,7 +12,6 @@ export async function remuxVideo(video: Buffer): Promise<Buffer> {
     audio: { discard: true },
     tags: {},
     copy: { mode: "forced" },
-    showWarnings: false,
   });
   await conversion.execute();
   return Buffer.from(target.buffer!);
