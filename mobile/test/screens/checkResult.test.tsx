@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
+import { useReducedMotion } from "react-native-reanimated";
 import { PlateRim } from "@/shared/ui";
 import { acceptClip, addCheckedMeal, installClipHandlers, MATCH, NO_MATCH, recordVerdict } from "../fake-api/clips";
 import { advanceTime, fakeApi, pressButton, renderApp, TODAY, YESTERDAY } from "../support";
-import { CAPTURE_URL, submitClip } from "../support/capture";
+import { CAPTURE_URL, CHECK_POLL_INTERVAL_MS, submitClip } from "../support/capture";
 
 const AUTOMATED_LABEL = "Automated check – can be wrong";
 
@@ -12,7 +13,7 @@ let meal;
 async function submitClipWithVerdict(check) {
   await submitClip();
   recordVerdict(meal, check);
-  await advanceTime(2000);
+  await advanceTime(CHECK_POLL_INTERVAL_MS);
 }
 
 function expectLabelledStatus(title) {
@@ -21,6 +22,7 @@ function expectLabelledStatus(title) {
 }
 
 beforeEach(() => {
+  useReducedMotion.mockReturnValue(false);
   installClipHandlers();
   meal = fakeApi.addMeal({ slot: "breakfast" });
 });
@@ -38,7 +40,7 @@ describe("passing verdict", () => {
     await advanceTime(1000);
     expectLabelledStatus("Checking your plate");
     recordVerdict(meal, MATCH);
-    await advanceTime(2000);
+    await advanceTime(CHECK_POLL_INTERVAL_MS);
     expectLabelledStatus("Breakfast is done");
   });
 
@@ -126,9 +128,16 @@ describe("pending verdict", () => {
   it("updates Today when the screen was closed before the verdict", async () => {
     await pressButton("Close");
     recordVerdict(meal, NO_MATCH);
-    await advanceTime(2000);
+    await advanceTime(CHECK_POLL_INTERVAL_MS);
     expect(screen.getByText("Check failed")).toBeOnTheScreen();
   });
+});
+
+it("does not play the clip when reduced motion is enabled", async () => {
+  useReducedMotion.mockReturnValue(true);
+  await renderApp({ url: CAPTURE_URL });
+  await submitClip();
+  expect(screen.getByTestId("video-view").props.player.play).not.toHaveBeenCalled();
 });
 
 it("requests the thumbnail of a clip that was recorded on another device", async () => {

@@ -7,6 +7,8 @@ import { advanceTime, flushUpdates, pressButton } from "./interactions";
 export const CAPTURE_URL = `/capture?date=${TODAY}&slot=breakfast`;
 export const CHECK_RESULT_URL = `/check-result?date=${TODAY}&slot=breakfast`;
 export const FULL_RECORDING_MS = RECORDING_START_LATENCY_MS + CLIP_DURATION_MS;
+export const CHECK_POLL_INTERVAL_MS = 2000;
+export const REVIEW_POLL_INTERVAL_MS = 10_000;
 
 export async function fireRecordButtonEvent(eventName) {
   fireEvent(screen.getByRole("button", { name: "Hold to record" }), eventName);

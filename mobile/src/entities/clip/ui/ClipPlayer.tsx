@@ -11,16 +11,22 @@ function configurePlayer(player: VideoPlayer): void {
   player.keepScreenOnWhilePlaying = false;
 }
 
+interface ClipPlayerProps {
+  uri: string;
+  /** When false, the player shows the first frame. */
+  shouldPlay?: boolean;
+}
+
 /** Fills its parent with a looping local video. */
-export function ClipPlayer({ uri }: { uri: string }): ReactElement {
+export function ClipPlayer({ uri, shouldPlay = true }: ClipPlayerProps): ReactElement {
   const { t } = useTranslation("capture");
   const player = useVideoPlayer(uri, configurePlayer);
   const isForeground = useIsForeground();
 
   // The player pauses in the background and does not resume by itself.
   useEffect(() => {
-    if (isForeground) player.play();
-  }, [player, isForeground]);
+    if (shouldPlay && isForeground) player.play();
+  }, [player, shouldPlay, isForeground]);
 
   return (
     <View accessible role="img" aria-label={t("clipLabel")} style={StyleSheet.absoluteFill}>

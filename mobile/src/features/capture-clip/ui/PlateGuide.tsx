@@ -2,12 +2,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Circle as ProgressCircle } from "react-native-progress";
 import { Circle, Svg } from "react-native-svg";
-import { cameraColors, radius, useTheme } from "@/shared/theme";
+import { cameraColors, radius } from "@/shared/theme";
 import { Icon, Text } from "@/shared/ui";
 import { useCountdown } from "../model/useCountdown";
 
 const RING_WIDTH = 8;
-const ARC_GAP_LENGTH = 20;
+const ARC_GAP_LENGTH = 24;
+const DIMMED_OPACITY = 0.4;
+const COUNTER_SIZE = 48;
 
 /** Three arcs, one for each second, centered on the frame because the meal check looks at its center. */
 export function PlateGuide({ isRecording }: { isRecording: boolean }): ReactElement {
@@ -19,7 +21,19 @@ export function PlateGuide({ isRecording }: { isRecording: boolean }): ReactElem
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
-      <View style={[styles.ring, { boxShadow: `0 0 0 ${height}px ${cameraColors.background}59` }]}>
+      {/* A stroke as wide as the screen is tall dims everything outside the ring. */}
+      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Circle
+          cx="50%"
+          cy="50%"
+          r={(diameter + height) / 2 - RING_WIDTH}
+          fill="none"
+          stroke={cameraColors.background}
+          strokeOpacity={DIMMED_OPACITY}
+          strokeWidth={height}
+        />
+      </Svg>
+      <View style={styles.ring}>
         <Svg width={diameter} height={diameter} style={styles.arcs}>
           <Circle
             cx={center}
@@ -27,6 +41,7 @@ export function PlateGuide({ isRecording }: { isRecording: boolean }): ReactElem
             r={arcRadius}
             fill="none"
             stroke={cameraColors.foreground}
+            strokeOpacity={isRecording ? DIMMED_OPACITY : 1}
             strokeWidth={RING_WIDTH / 2}
             strokeLinecap="round"
             strokeDasharray={[sectorLength - ARC_GAP_LENGTH, ARC_GAP_LENGTH]}
@@ -41,7 +56,6 @@ export function PlateGuide({ isRecording }: { isRecording: boolean }): ReactElem
 
 // The countdown is drawn on the guide, because the user's thumb covers the record button.
 function CountdownRing({ diameter }: { diameter: number }): ReactElement {
-  const { colors } = useTheme();
   const { progress, remainingSeconds } = useCountdown();
   return (
     <>
@@ -53,7 +67,7 @@ function CountdownRing({ diameter }: { diameter: number }): ReactElement {
         borderWidth={0}
         strokeCap="round"
         fill="none"
-        color={colors.brand}
+        color={cameraColors.foreground}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.counter}>
@@ -69,11 +83,9 @@ function CountdownRing({ diameter }: { diameter: number }): ReactElement {
   );
 }
 
-const COUNTER_SIZE = 48;
-
 const styles = StyleSheet.create({
   container: { alignItems: "center", justifyContent: "center", overflow: "hidden", pointerEvents: "none" },
-  ring: { alignItems: "center", borderRadius: radius.full },
+  ring: { alignItems: "center" },
   arcs: { transform: [{ rotate: "-90deg" }] },
   counter: {
     position: "absolute",

@@ -2,13 +2,11 @@ import { useQueryClient } from "@tanstack/react-query";
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { useDish } from "@/entities/dish";
 import type { MealKey } from "@/entities/meal";
 import { invalidateProgressQueries } from "@/shared/api";
 import { formatLocalDate } from "@/shared/i18n";
 import { useMealSlotParams } from "@/shared/navigation";
-import { spacing } from "@/shared/theme";
 import { Banner, Screen } from "@/shared/ui";
 import { useMealResult } from "../model/useMealResult";
 import { useVerdictHaptics } from "../model/useVerdictHaptics";
@@ -40,14 +38,8 @@ function SlotResultScreen({ date, slot }: MealKey): ReactElement {
       onRefresh={() => invalidateProgressQueries(queryClient)}
     >
       <Banner icon="scan-outline" message={t("automatedLabel")} />
-      <View style={styles.result}>
-        <ResultPlate result={result} />
-        <ResultSummary result={result} />
-      </View>
+      <ResultPlate result={result} />
+      <ResultSummary result={result} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  result: { flexGrow: 1, justifyContent: "center", gap: spacing.lg },
-});

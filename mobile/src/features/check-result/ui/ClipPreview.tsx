@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { ClipPlayer, ClipThumbnail } from "@/entities/clip";
 import { useServices } from "@/shared/services";
 import { createThemedStyles, radius } from "@/shared/theme";
@@ -13,6 +14,7 @@ interface ClipPreviewProps {
 export function ClipPreview({ clipId, size }: ClipPreviewProps): ReactElement {
   const styles = useStyles();
   const { clipFiles } = useServices();
+  const isMotionReduced = useReducedMotion();
   const [localUri, setLocalUri] = useState<string | null>();
 
   useEffect(() => {
@@ -21,7 +23,7 @@ export function ClipPreview({ clipId, size }: ClipPreviewProps): ReactElement {
 
   return (
     <View style={[styles.frame, { width: size, height: size }]}>
-      {typeof localUri === "string" && <ClipPlayer uri={localUri} />}
+      {typeof localUri === "string" && <ClipPlayer uri={localUri} shouldPlay={!isMotionReduced} />}
       {localUri === null && <ClipThumbnail clipId={clipId} style={StyleSheet.absoluteFill} />}
     </View>
   );

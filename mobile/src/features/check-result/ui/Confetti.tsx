@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import Animated, {
   Easing,
+  interpolate,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -47,7 +48,7 @@ interface ParticleProps {
 
 function Particle({ color, angleDegrees, startRadius, distance, progress }: ParticleProps): ReactElement {
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: 1 - progress.get() ** 4,
+    opacity: interpolate(progress.get(), [0, 0.9, 1], [1, 1, 0]),
     transform: [{ rotate: `${angleDegrees}deg` }, { translateY: -startRadius - distance * progress.get() }],
   }));
   return <Animated.View style={[styles.particle, { backgroundColor: color }, animatedStyle]} />;

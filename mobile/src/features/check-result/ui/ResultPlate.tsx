@@ -1,14 +1,17 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
-import { createThemedStyles, radius, useTheme, type Tone } from "@/shared/theme";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles, radius, spacing, useTheme, type Tone } from "@/shared/theme";
 import { IconBadge, PlateRim, type IconName } from "@/shared/ui";
 import { isDayHeld, type MealResult } from "../model/useMealResult";
 import { ClipPreview } from "./ClipPreview";
 import { Confetti } from "./Confetti";
 
 const CLIP_TO_RIM_RATIO = 0.76;
-const BADGE_SIZE = 40;
-const BADGE_BORDER_WIDTH = 4;
+const BADGE_SIZE = 48;
+const MIN_PLATE_SIZE = 112;
+/** The height that the header, the summary and three buttons need, so that the verdict shows without scrolling. */
+const RESERVED_HEIGHT = 470;
 
 const STATUS_BADGES: Record<Exclude<MealResult["status"], "checking">, { icon: IconName; tone: Tone }> = {
   uploading: { icon: "arrow-up", tone: "info" },
@@ -23,11 +26,11 @@ const STATUS_BADGES: Record<Exclude<MealResult["status"], "checking">, { icon: I
 export function ResultPlate({ result }: { result: MealResult }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const size = usePlateSize();
+  const { size, marginTop } = usePlateLayout();
   const isHeld = isDayHeld(result);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { marginTop }]}>
       {isHeld && <Confetti startRadius={size / 2} />}
       <PlateRim size={size} filledArcs={result.doneSlots} color={isHeld ? colors.tones.success.foreground : undefined}>
         <ClipPreview key={result.clip.id} clipId={result.clip.id} size={size * CLIP_TO_RIM_RATIO} />
@@ -36,29 +39,32 @@ export function ResultPlate({ result }: { result: MealResult }): ReactElement {
         {result.status === "checking" ? (
           <ActivityIndicator color={colors.secondary} />
         ) : (
-          <IconBadge size={BADGE_SIZE} {...STATUS_BADGES[result.status]} />
+          <IconBadge size={BADGE_SIZE - spacing.sm} {...STATUS_BADGES[result.status]} />
         )}
       </View>
     </View>
   );
 }
 
-/** The height that the header, the summary and three buttons need, so that the verdict shows without scrolling. */
-const RESERVED_HEIGHT = 450;
-const MIN_PLATE_SIZE = 112;
-
-function usePlateSize(): number {
+/** Depends only on the window, so the plate stays in place while the text and buttons below it change. */
+function usePlateLayout(): { size: number; marginTop: number } {
   const { width, height } = useWindowDimensions();
-  return Math.round(Math.max(MIN_PLATE_SIZE, Math.min(width * 0.66, height - RESERVED_HEIGHT)));
+  const insets = useSafeAreaInsets();
+  const availableHeight = Math.max(MIN_PLATE_SIZE, height - insets.top - insets.bottom - RESERVED_HEIGHT);
+  const size = Math.round(Math.min(width * 0.66, availableHeight));
+  return { size, marginTop: (availableHeight - size) / 2 };
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { alignSelf: "center", alignItems: "center", justifyContent: "center" },
+  // Centered on the rim's lower right gap, where it covers no arc.
   badge: {
     position: "absolute",
-    bottom: -2 * BADGE_BORDER_WIDTH,
-    width: BADGE_SIZE + 2 * BADGE_BORDER_WIDTH,
-    height: BADGE_SIZE + 2 * BADGE_BORDER_WIDTH,
+    top: "73%",
+    left: "89.5%",
+    margin: -BADGE_SIZE / 2,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.full,

@@ -26,5 +26,5 @@ export function SummaryText({ title, message }: SummaryTextProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.xs },
+  container: { gap: spacing.xs, paddingHorizontal: spacing.sm },
 });

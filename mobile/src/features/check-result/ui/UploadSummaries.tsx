@@ -3,10 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Bar as ProgressBar } from "react-native-progress";
 import { useUploadActivity, type MealClip } from "@/entities/clip";
-import { useDay } from "@/entities/day";
+import { useDay, useDeadlineText } from "@/entities/day";
 import { getProblemMessage } from "@/shared/api";
 import { useIsOnline } from "@/shared/device";
-import { formatTime } from "@/shared/i18n";
 import { useTheme } from "@/shared/theme";
 import { Banner } from "@/shared/ui";
 import { SummaryText } from "./SummaryText";
@@ -46,12 +45,12 @@ export function UploadingSummary({ clip }: UploadSummaryProps): ReactElement {
 export function WaitingSummary({ clip }: UploadSummaryProps): ReactElement {
   const { t } = useTranslation("checkResult");
   const isOnline = useIsOnline();
-  const { record, isOpen } = useDay(clip.date);
+  const { isOpen } = useDay(clip.date);
+  const time = useDeadlineText(clip.date);
 
   function getDeadlineMessage(): string {
     if (!isOpen) return t("waiting.closed");
-    if (!record) return t("waiting.unknownDeadline");
-    return t("waiting.deadline", { time: formatTime(new Date(record.closesAt)) });
+    return time ? t("waiting.deadline", { time }) : t("waiting.unknownDeadline");
   }
 
   return (
