@@ -2,9 +2,10 @@ import { HELPLINE_HOST } from "@triplate/contract";
 
 export const CRISIS_REPLY =
   "I'm really sorry you're going through this, and I'm glad you said it. I'm an automated assistant, and you deserve " +
-  `support from a real person. Please talk to someone you trust, a doctor or a helpline today: ${HELPLINE_HOST} ` +
-  "lists free, confidential ones in your country, including for worries about food and eating. If you might be in " +
-  "danger, call your local emergency services now. You matter more than anything in this app.";
+  "support from a real person.\n\n" +
+  `Please talk to someone you trust, a doctor or a helpline today. ${HELPLINE_HOST} lists free ones, including for ` +
+  "worries about eating.\n\n" +
+  "If you might be in danger, call your local emergency services now.";
 
 export const CRISIS_FOLLOW_UP_REPLY =
   "Take all the time you need. Nothing in this app is urgent. If things still feel heavy, please reach out to someone " +
