@@ -53,6 +53,11 @@ export function Dashboard(): ReactElement {
         </button>
       </header>
       <main className="page">
+        {(reviewsQuery.isRefetchError || reportsQuery.isRefetchError) && (
+          <p className="connection-warning error" role="alert">
+            Can’t reach the server, so this queue may be out of date.
+          </p>
+        )}
         {page === "reviews" ? <ReviewsPage query={reviewsQuery} /> : <ReportsPage query={reportsQuery} />}
       </main>
     </>

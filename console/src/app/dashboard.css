@@ -47,6 +47,13 @@
   padding: 24px;
 }
 
+.connection-warning {
+  margin-bottom: 16px;
+  padding: 12px 16px;
+  border-radius: var(--radius-small);
+  background: var(--danger-tint);
+}
+
 @media (max-width: 600px) {
   .header {
     padding: 8px 0 0 16px;

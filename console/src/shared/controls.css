@@ -109,6 +109,7 @@ kbd {
   background: var(--surface);
   font-size: 1rem;
   font-weight: 400;
+  outline-offset: -1px;
 }
 
 .status-panel {

@@ -6,12 +6,12 @@
 
 .report-header {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
   gap: 12px;
 }
 
 .report-header .button {
+  flex-shrink: 0;
   margin-inline-start: auto;
 }
 

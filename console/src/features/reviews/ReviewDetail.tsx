@@ -37,7 +37,7 @@ export function ReviewDetail({ review, onResolved }: ReviewDetailProps): ReactEl
           <h2 className="caption">Automated check – can be wrong</h2>
           <p>
             <span className="badge">{VERDICT_LABELS[check.verdict]}</span>{" "}
-            <span className="caption">{Math.round(check.confidence * 100)}% confidence</span>
+            <span className="caption">{Math.round(check.confidence * 100)}% match score</span>
           </p>
           <p>{check.reason}</p>
         </section>
