@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { enterText, fakeApi, pressButton, renderApp, restartApp, setOnline, TODAY, YESTERDAY } from "../support";
+import { CAPTURE_URL, submitClip } from "../support/capture";
 
 const url = `/catalog?date=${TODAY}&slot=breakfast`;
 
@@ -67,6 +68,15 @@ describe("Catalog", () => {
   it("rejects a locked slot", async () => {
     fakeApi.addMeal({ slot: "breakfast", status: "done" });
     await renderApp({ url });
+    expect(screen.getByText(/already been filmed/)).toBeOnTheScreen();
+  });
+
+  it("rejects a slot whose clip is queued", async () => {
+    fakeApi.addMeal({ slot: "breakfast" });
+    await renderApp({ url: CAPTURE_URL });
+    await setOnline(false);
+    await submitClip();
+    await restartApp({ url });
     expect(screen.getByText(/already been filmed/)).toBeOnTheScreen();
   });
 

@@ -14,6 +14,7 @@ import {
   TOMORROW,
   YESTERDAY,
 } from "../support";
+import { CAPTURE_URL, submitClip } from "../support/capture";
 
 function addMeals(date, statuses) {
   return statuses.map((status, index) => fakeApi.addMeal({ date, slot: MEAL_SLOTS[index], status }));
@@ -125,6 +126,29 @@ describe.each([
     expect(screen.getByText("1-day streak")).toBeOnTheScreen();
     await setCurrentTime(`${TOMORROW}T03:00:05Z`);
     expect(screen.getByText("0-day streak")).toBeOnTheScreen();
+  });
+});
+
+describe("Today with a local clip", () => {
+  beforeEach(async () => {
+    fakeApi.addMeal({ slot: "breakfast" });
+    await renderApp({ url: CAPTURE_URL });
+  });
+
+  it("shows a queued clip's status and deadline", async () => {
+    await setOnline(false);
+    await submitClip();
+    await restartApp();
+    expect(screen.getByText("Waiting to upload")).toBeOnTheScreen();
+    expect(screen.getByText(/online before 03:00/)).toBeOnTheScreen();
+  });
+
+  it("restores the server's status after a rejected upload", async () => {
+    fakeApi.setHandler("POST /clips", () => createProblemResponse("duration_out_of_range"));
+    await submitClip();
+    await restartApp();
+    expect(screen.getByText("Planned")).toBeOnTheScreen();
+    expect(screen.getByText(/Clip not accepted/)).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,3 @@
-export { canReviewHoldDay } from "./model/calendar";
 export { useCalendar, useDay, useDaysQuery, useStreakQuery } from "./model/dayQueries";
 export { useDayName } from "./model/useDayName";
 export { useDayRollover } from "./model/useDayRollover";

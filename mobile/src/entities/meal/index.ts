@@ -1,5 +1,5 @@
 export { canChangeDish, canSubmitClip, getDisplayedStatus, type DisplayedMealStatus } from "./model/displayedStatus";
-export { findMeal, isSameSlot, type Meal, type MealKey } from "./model/meal";
+export { findMeal, type Meal, type MealKey } from "./model/meal";
 export { updateCachedMeal } from "./model/planCache";
 export { editPlan } from "./model/planEditStore";
 export { fetchPlan, useMeal, usePlan, usePlanRangeQuery } from "./model/planQueries";

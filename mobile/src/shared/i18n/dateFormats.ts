@@ -9,7 +9,6 @@ const DATE_PATTERNS = {
   monthDay: "MMM d",
   weekday: "EEEE",
   weekdayShort: "EEE",
-  dayOfMonth: "d",
 };
 
 // No time zone changed its offset on this date, so every wall-clock time exists on it.

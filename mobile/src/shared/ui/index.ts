@@ -13,7 +13,6 @@ export { IconButton } from "./IconButton";
 export { LegalLinks } from "./LegalLinks";
 export { ListRow } from "./ListRow";
 export { ListSection } from "./ListSection";
-export { LoadingState } from "./LoadingState";
 export { OfflineBanner } from "./OfflineBanner";
 export { PlateRim } from "./PlateRim";
 export { QueryFallback } from "./QueryFallback";

@@ -19,6 +19,14 @@ export function useDish(dishId: string | undefined): Dish | undefined {
   return useDishesQuery().data?.find(dish => dish.id === dishId);
 }
 
+// Sequential, so that the pictures on screen and API requests are not queued behind the whole catalog.
+async function prefetchImages(dishes: Dish[], signal: AbortSignal): Promise<void> {
+  for (const dish of dishes) {
+    if (signal.aborted) return;
+    await Image.prefetch(dish.photoUrl, "disk");
+  }
+}
+
 /** Downloads every dish picture to the disk cache, so that the catalog is complete offline. */
 export function useDishImagePrefetch(): void {
   const { data: dishes } = useDishesQuery();
@@ -26,7 +34,8 @@ export function useDishImagePrefetch(): void {
 
   useEffect(() => {
     if (!dishes || !isOnline) return;
-    const photoUrls = dishes.map(dish => dish.photoUrl);
-    void Image.prefetch(photoUrls, "disk");
+    const controller = new AbortController();
+    void prefetchImages(dishes, controller.signal);
+    return () => controller.abort();
   }, [dishes, isOnline]);
 }

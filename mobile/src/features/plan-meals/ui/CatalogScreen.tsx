@@ -25,6 +25,7 @@ function SlotCatalog({ date, slot }: MealKey): ReactElement {
   const status = getDisplayedStatus(meal?.status ?? "planned", useUploadStatus(date, slot));
   const isDateEditable = usePlanDates().includes(date);
   const [unconfirmedEdit, setUnconfirmedEdit] = useState<{ dishId: string | null }>();
+  const editKind = unconfirmedEdit?.dishId === null ? "clear" : "change";
 
   function saveDish(dishId: string | null): void {
     setUnconfirmedEdit(undefined);
@@ -66,14 +67,16 @@ function SlotCatalog({ date, slot }: MealKey): ReactElement {
       ) : (
         <QueryFallback query={dishesQuery} />
       )}
-      <ConfirmDialog
-        isVisible={unconfirmedEdit !== undefined}
-        title={t("failedMeal.title")}
-        message={t("failedMeal.message")}
-        confirmLabel={t("failedMeal.confirm")}
-        onConfirm={() => unconfirmedEdit && saveDish(unconfirmedEdit.dishId)}
-        onCancel={() => setUnconfirmedEdit(undefined)}
-      />
+      {unconfirmedEdit && (
+        <ConfirmDialog
+          isVisible
+          title={t(`failedMeal.${editKind}.title`)}
+          message={t("failedMeal.message")}
+          confirmLabel={t(`failedMeal.${editKind}.confirm`)}
+          onConfirm={() => saveDish(unconfirmedEdit.dishId)}
+          onCancel={() => setUnconfirmedEdit(undefined)}
+        />
+      )}
     </Screen>
   );
 }

@@ -31,14 +31,10 @@ export function MealOverview({ meal, status }: { meal: Meal; status: DisplayedMe
           <Icon name="chevron-forward" size={16} color="muted" />
         </View>
         <Text variant="heading">{dish?.name}</Text>
-        <View style={styles.statusRow}>
-          <MealStatusChip status={status} />
-          {dish && (
-            <Text variant="caption" color="muted">
-              {t("kcal", { value: dish.kcal })}
-            </Text>
-          )}
-        </View>
+        <Text variant="caption" color="muted" style={styles.kcal}>
+          {dish && t("kcal", { value: dish.kcal })}
+        </Text>
+        <MealStatusChip status={status} />
       </View>
     </View>
   );
@@ -46,7 +42,7 @@ export function MealOverview({ meal, status }: { meal: Meal; status: DisplayedMe
 
 const styles = StyleSheet.create({
   overview: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  picture: { width: "36%" },
+  picture: { width: "32%", minWidth: 96 },
   imageLabel: {
     position: "absolute",
     bottom: 0,
@@ -60,5 +56,5 @@ const styles = StyleSheet.create({
   details: { flex: 1 },
   slotRow: { flexDirection: "row", alignItems: "center" },
   slotName: { flex: 1 },
-  statusRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm, marginTop: spacing.sm },
+  kcal: { marginBottom: spacing.sm },
 });
