@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { randomUUID } from "node:crypto";
 import { AccessibilityInfo, Linking } from "react-native";
 import { installPremiumHandlers, setPremiumUntil } from "../fake-api/premium";
@@ -65,12 +65,12 @@ describe("offer", () => {
   });
 
   it.each([
-    ["Terms", "/terms"],
-    ["Privacy", "/privacy"],
+    ["Terms of use", "/terms"],
+    ["Privacy policy", "/privacy"],
   ])("links %s to %s on the API", async (label, path) => {
     await renderPaywall();
 
-    await pressButton(label);
+    fireEvent.press(screen.getByRole("link", { name: label }));
 
     expect(Linking.openURL).toHaveBeenCalledWith(API_BASE_URL + path);
   });

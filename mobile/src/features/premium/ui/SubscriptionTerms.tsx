@@ -1,17 +1,12 @@
-import { openURL } from "expo-linking";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { useServices } from "@/shared/services";
-import { Button, Text } from "@/shared/ui";
+import { View } from "react-native";
+import { LegalLinks, Text } from "@/shared/ui";
 import { formatPrice } from "../model/formatPrice";
 import type { PaywallState } from "../model/paywallState";
 
-const LEGAL_PAGES = ["terms", "privacy"] as const;
-
 export function SubscriptionTerms({ state }: { state: PaywallState }): ReactElement {
   const { t } = useTranslation("premium");
-  const { apiBaseUrl } = useServices();
   return (
     <View>
       {state.name === "offer" && (
@@ -24,20 +19,7 @@ export function SubscriptionTerms({ state }: { state: PaywallState }): ReactElem
           {t("subscriber.manage")}
         </Text>
       )}
-      <View style={styles.links}>
-        {LEGAL_PAGES.map(page => (
-          <Button
-            key={page}
-            variant="ghost"
-            label={t(`offer.${page}`)}
-            onPress={() => void openURL(`${apiBaseUrl}/${page}`)}
-          />
-        ))}
-      </View>
+      <LegalLinks />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
-});
