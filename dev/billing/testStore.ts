@@ -29,7 +29,7 @@ export class TestStore {
 
   constructor(
     storage: StateStorage,
-    private readonly getCurrentTimeMs: () => number = Date.now,
+    private readonly getCurrentTimeMs: () => number = () => Date.now(),
   ) {
     this.stateStore = createStore(
       persist(() => INITIAL_STATE, {
