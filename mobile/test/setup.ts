@@ -6,6 +6,8 @@ import { installCoreHandlers } from "./fake-api/core";
 
 axios.defaults.adapter = config => fakeApi.handleRequest(config);
 
+const consoleError = jest.spyOn(console, "error");
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(START_TIME) });
   jest.clearAllMocks();
@@ -13,4 +15,10 @@ beforeEach(() => {
   focusManager.setFocused(true);
   fakeApi.resetState();
   installCoreHandlers();
+});
+
+// The root error boundary catches a render error and React only logs it, so the test could otherwise pass.
+afterEach(() => {
+  const loggedError = consoleError.mock.calls.flat().find(argument => argument instanceof Error);
+  if (loggedError) throw loggedError;
 });

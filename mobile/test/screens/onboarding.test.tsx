@@ -44,12 +44,15 @@ describe("Onboarding of a new account", () => {
       expect(fakeApi.state.settings.lunch).toBe("12:15");
     });
 
-    it("saves a time zone found by city", async () => {
+    it.each([
+      ["mumbai", "Kolkata", "Asia/Kolkata"],
+      ["utc", "UTC", "UTC"],
+    ])("saves a time zone found by searching %j", async (searchText, rowTitle, expectedTimeZone) => {
       await pressButton("Time zone");
-      await enterText("Search by city or country", "mumbai");
-      await pressButton("Kolkata");
+      await enterText("Search by city or country", searchText);
+      await pressButton(rowTitle);
       await pressButton("Continue");
-      expect(fakeApi.state.settings.timeZone).toBe("Asia/Kolkata");
+      expect(fakeApi.state.settings.timeZone).toBe(expectedTimeZone);
     });
 
     it("keeps the selected times when saving fails", async () => {

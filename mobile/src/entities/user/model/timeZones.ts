@@ -2,7 +2,21 @@ import { rawTimeZones, type RawTimeZone } from "@vvo/tzdb";
 import { useCalendars } from "expo-localization";
 import Fuse from "fuse.js";
 
-const timeZoneIndex = new Fuse(rawTimeZones, {
+type TimeZone = Pick<RawTimeZone, "name" | "group" | "alternativeName" | "countryName" | "mainCities">;
+
+// rawTimeZones lists only the zones of countries.
+const TIME_ZONES: TimeZone[] = [
+  ...rawTimeZones,
+  {
+    name: "UTC",
+    group: ["Etc/UTC", "GMT"],
+    alternativeName: "Coordinated Universal Time",
+    countryName: "",
+    mainCities: [],
+  },
+];
+
+const timeZoneIndex = new Fuse(TIME_ZONES, {
   keys: ["mainCities", "countryName", "name", "alternativeName"],
   threshold: 0.2,
   ignoreLocation: true,
@@ -10,19 +24,19 @@ const timeZoneIndex = new Fuse(rawTimeZones, {
 });
 
 /** Without `searchText`, lists `pinnedTimeZones` and then every other zone by city. */
-export function searchTimeZones(searchText: string, pinnedTimeZones: string[]): RawTimeZone[] {
+export function searchTimeZones(searchText: string, pinnedTimeZones: string[]): TimeZone[] {
   const pattern = searchText.trim();
   if (pattern) return timeZoneIndex.search(pattern).map(result => result.item);
   const pinnedZones = pinnedTimeZones.flatMap(name => findTimeZone(name) ?? []);
-  const sortedZones = [...rawTimeZones].sort((first, second) =>
+  const sortedZones = [...TIME_ZONES].sort((first, second) =>
     formatTimeZone(first.name) < formatTimeZone(second.name) ? -1 : 1,
   );
   return [...new Set([...pinnedZones, ...sortedZones])];
 }
 
 /** Also resolves an alias, such as Asia/Calcutta for Asia/Kolkata. */
-function findTimeZone(name: string): RawTimeZone | undefined {
-  return rawTimeZones.find(zone => zone.name === name) ?? rawTimeZones.find(zone => zone.group.includes(name));
+function findTimeZone(name: string): TimeZone | undefined {
+  return TIME_ZONES.find(zone => zone.name === name) ?? TIME_ZONES.find(zone => zone.group.includes(name));
 }
 
 export function isSameTimeZone(first: string, second: string): boolean {

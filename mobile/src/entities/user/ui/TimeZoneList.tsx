@@ -30,7 +30,7 @@ export function TimeZoneList({ selectedTimeZone, onSelect }: TimeZoneListProps):
         renderItem={({ item }) => (
           <ListRow
             title={formatTimeZone(item.name)}
-            subtitle={`${item.countryName} · ${item.alternativeName}`}
+            subtitle={[item.countryName, item.alternativeName].filter(Boolean).join(" · ")}
             trailing={isSameTimeZone(item.name, selectedTimeZone) && <Icon name="checkmark" color="accent" />}
             onPress={() => onSelect(item.name)}
           />
