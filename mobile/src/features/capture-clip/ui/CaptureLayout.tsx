@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: cameraColors.control,
   },
-  title: { flexShrink: 1, justifyContent: "center", paddingHorizontal: spacing.lg, borderRadius: MIN_TOUCH_SIZE / 2 },
+  title: { flexShrink: 1, justifyContent: "center", borderRadius: MIN_TOUCH_SIZE / 2 },
   footer: { alignItems: "center", gap: spacing.md, padding: spacing.lg },
 });

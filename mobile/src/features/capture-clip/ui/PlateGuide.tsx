@@ -11,7 +11,7 @@ const ARC_GAP_LENGTH = 24;
 const DIMMED_OPACITY = 0.4;
 const COUNTER_SIZE = 48;
 
-/** Three arcs, one for each second, centered on the frame because the meal check looks at its center. */
+/** Three arcs, one for each second, centered on the video frame. */
 export function PlateGuide({ isRecording }: { isRecording: boolean }): ReactElement {
   const { width, height } = useWindowDimensions();
   const diameter = Math.round(Math.min(width * 0.88, height * 0.45));
