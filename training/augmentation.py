@@ -27,8 +27,8 @@ def resize_images(images: Tensor, height: int, width: int) -> Tensor:
 def create_sampling_grid(extents: Tensor, size: int) -> Tensor:
     """Returns a random crop, flip and rotation. An extent above 1 shrinks the photo."""
     extents = extents.flatten()
-    angles = torch.randn_like(extents) * 0.12
-    angles += (torch.rand_like(extents) < 0.15) * torch.randint_like(extents, 1, 4) * math.pi / 2
+    angles = torch.randn_like(extents) * 0.08
+    angles += (torch.rand_like(extents) < 0.05) * torch.randint_like(extents, 1, 4) * math.pi / 2
     aspect_ratios = torch.empty_like(extents).uniform_(0.9, 1.1)
     widths = extents * aspect_ratios * torch.randn_like(extents).sign()
     heights = extents / aspect_ratios
@@ -70,7 +70,7 @@ def distort_geometry(
     if size * 2 <= photos.shape[-1]:
         sources = functional.avg_pool2d(sources, 2)
     shrunk_count = math.ceil(len(photos) * SHRUNK_FRACTION)
-    extents = sample_uniform(photos, 0.6, 1.0)
+    extents = sample_uniform(photos, 0.65, 1.0)
     extents[:shrunk_count].uniform_(1.05, 1.7)
     grid = create_sampling_grid(extents, size)
     images = sample_pixels(sources, grid)
@@ -114,7 +114,7 @@ def augment_batch(
 ) -> Tensor:
     """Maps uint8 `photos` to float images in [0, 1] of `size` by `size` pixels."""
     images = distort_colour(distort_geometry(photos, is_cutout, background_photos, size))
-    images[0::6] = blur_images(images[0::6])
-    images[1::6] = blur_images(images[1::6])
-    images[0::5] = dim_images(images[0::5])
+    images[0::10] = blur_images(images[0::10])
+    images[1::10] = blur_images(images[1::10])
+    images[0::7] = dim_images(images[0::7])
     return images.contiguous(memory_format=torch.channels_last)

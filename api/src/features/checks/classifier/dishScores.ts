@@ -1,0 +1,51 @@
+import type { LabelledDish, ModelLabel } from "./modelFiles";
+import { computeDotProduct, sumValues } from "./vectorMath";
+
+export const EMPTY_PLATE_LABEL = "empty-plate";
+const SIMILAR_LABEL_WEIGHT = 0.25;
+const FOOD_EVIDENCE_WEIGHT = 2;
+
+export interface DishProfile {
+  dish: LabelledDish;
+  /** How much each model label counts as this dish, from 0 to 1. */
+  labelWeights: number[];
+  /** The probability that the model gives the dish before it sees an image. */
+  prior: number;
+}
+
+export interface DishScore {
+  dish: LabelledDish;
+  probability: number;
+  /** An uncalibrated log-likelihood ratio of this dish against any other image. */
+  score: number;
+}
+
+function isMealLabel({ name }: ModelLabel): boolean {
+  return !name.startsWith("no-food-") && name !== EMPTY_PLATE_LABEL && name !== "raw-produce";
+}
+
+export function computeFoodProbability(probabilities: number[], labels: ModelLabel[]): number {
+  return sumValues(probabilities.filter((_, index) => isMealLabel(labels[index]!)));
+}
+
+function getLabelWeight(dish: LabelledDish, { name }: ModelLabel): number {
+  if (dish.labels.includes(name)) return 1;
+  return dish.similarLabels.includes(name) ? SIMILAR_LABEL_WEIGHT : 0;
+}
+
+export function createDishProfile(dish: LabelledDish, labels: ModelLabel[]): DishProfile {
+  const unknownLabel = [...dish.labels, ...dish.similarLabels].find(name => !labels.some(label => label.name === name));
+  if (unknownLabel)
+    throw new Error(`Dish "${dish.id}" lists label "${unknownLabel}", which the model does not output.`);
+
+  const labelWeights = labels.map(label => getLabelWeight(dish, label));
+  // Training samples each label in proportion to the square root of its photo count.
+  const samplingWeights = labels.map(label => Math.sqrt(label.photoCount));
+  return { dish, labelWeights, prior: computeDotProduct(labelWeights, samplingWeights) / sumValues(samplingWeights) };
+}
+
+export function scoreDish(profile: DishProfile, probabilities: number[], foodProbability: number): DishScore {
+  const probability = computeDotProduct(profile.labelWeights, probabilities);
+  const score = Math.log(probability / profile.prior) + FOOD_EVIDENCE_WEIGHT * Math.log(foodProbability);
+  return { dish: profile.dish, probability, score };
+}

@@ -1,0 +1,1 @@
+export { createClassifierChecker } from "./classifierChecker";
