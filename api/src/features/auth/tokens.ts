@@ -29,7 +29,7 @@ export function importSigningKey(secret: string): Promise<webcrypto.CryptoKey> {
 
 export async function createTokenSigner(secret: string, clock: Clock): Promise<TokenSigner> {
   const key = await importSigningKey(secret);
-  // A client sends the same token with every request, and verifying its signature costs more than a query.
+  // A client sends the same token with every request, so its signature is verified once.
   const verifiedPayloads = new LRUCache<string, TokenClaims & JWTPayload>({ max: MAX_CACHED_TOKEN_COUNT });
 
   async function verifySignature(token: string, currentDate: Date): Promise<(TokenClaims & JWTPayload) | undefined> {

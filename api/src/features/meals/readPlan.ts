@@ -4,7 +4,7 @@ import { prepareQuery, type Database } from "../../shared/database";
 /** Resolves to PlannedMeal[] as JSON text. */
 type PlanReader = (userId: string, range: DateRange) => Promise<string>;
 
-// PostgreSQL renders the JSON, because parsing and serializing the rows in Node would triple the request's CPU time.
+// PostgreSQL renders the JSON, so that the event loop neither parses nor serializes the rows.
 const PLAN_QUERY = `
   select array_to_json(array(
     select meal from (
