@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactElement } from "react";
-import { Pressable, ScrollView, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { cameraColors, radius, spacing } from "@/shared/theme";
 import { BottomSheet, Text } from "@/shared/ui";
 import { TestStoreControls, type TestStore } from "../billing";
@@ -28,13 +28,11 @@ export function DevPanel({ devServer, testStore, children }: DevPanelProps): Rea
         </Text>
       </Pressable>
       <BottomSheet isVisible={isOpen} title="Dev panel" onClose={() => setIsOpen(false)}>
-        <ScrollView contentContainerStyle={styles.sections}>
-          {children}
-          <ServerControls devServer={devServer} />
-          <PanelSection title="Test store">
-            <TestStoreControls testStore={testStore} />
-          </PanelSection>
-        </ScrollView>
+        {children}
+        <ServerControls devServer={devServer} />
+        <PanelSection title="Test store">
+          <TestStoreControls testStore={testStore} />
+        </PanelSection>
       </BottomSheet>
     </>
   );
@@ -52,5 +50,4 @@ const styles = StyleSheet.create({
     backgroundColor: cameraColors.control,
   },
   handleLabel: { color: cameraColors.foreground, textAlign: "center" },
-  sections: { gap: spacing.xl },
 });

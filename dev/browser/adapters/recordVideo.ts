@@ -12,7 +12,12 @@ function waitUntil(timeMs: number): Promise<void> {
 /** Frames get explicit timestamps, because the duration of MediaRecorder's output depends on the CPU load. */
 export async function recordVideo(video: HTMLVideoElement, stopSignal: AbortSignal): Promise<Recording> {
   const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight);
-  const source = new CanvasSource(canvas, { codec: "vp9", bitrate: BITS_PER_SECOND, keyFrameInterval: 1, latencyMode: "realtime" });
+  const source = new CanvasSource(canvas, {
+    codec: "vp9",
+    bitrate: BITS_PER_SECOND,
+    keyFrameInterval: 1,
+    latencyMode: "realtime",
+  });
   const output = new Output({ format: new WebMOutputFormat(), target: new BufferTarget() });
   output.addVideoTrack(source, { frameRate: 1000 / FRAME_DURATION_MS });
   // A still image encodes to the same bytes every time, and the server rejects a file that it has already counted.
