@@ -100,8 +100,11 @@ describe("plan synchronization", () => {
     expect(fakeApi.listRequests("PUT /plan")).toMatchObject([{ body: [{ slot: "lunch", dishId: "stew" }] }]);
   });
 
-  it("retries an edit after a 503", async () => {
-    const restoreHandler = fakeApi.setHandler("PUT /plan", () => createProblemResponse("service_unavailable"));
+  it.each([
+    ["a 503", createProblemResponse("service_unavailable")],
+    ["a 403 without a problem code", { status: 403, body: "<html>Wi-Fi login</html>" }],
+  ])("retries an edit after %s", async (_, response) => {
+    const restoreHandler = fakeApi.setHandler("PUT /plan", () => response);
     await renderApp({ url: "/plan" });
     await planDish("Today, Lunch", "Ramen");
     restoreHandler();

@@ -31,13 +31,15 @@ export function hasProblemCode(error: unknown, code: ProblemCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
-/** True when the same request could succeed later. */
+/**
+ * True when the same request could succeed later.
+ * A response with no problem code, such as a captive portal's, is not from the API and so is never final.
+ */
 export function isRetryableError(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;
-  const { status } = error;
-  return (
-    status === undefined || status >= HttpStatusCode.InternalServerError || RETRYABLE_CLIENT_STATUSES.includes(status)
-  );
+  const { status, code } = error;
+  if (status === undefined || code === undefined) return true;
+  return status >= HttpStatusCode.InternalServerError || RETRYABLE_CLIENT_STATUSES.includes(status);
 }
 
 export function getProblemMessage(code: string | undefined): string {

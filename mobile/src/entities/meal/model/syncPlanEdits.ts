@@ -25,7 +25,7 @@ function getNextEdit(): PendingEdit | undefined {
   return usePlanEditStore.getState().pendingEdits[0];
 }
 
-// One request per slot, because the server rejects a whole request if any of its slots is locked.
+// One request per slot, so that each edit leaves the queue with its own outcome.
 async function sendPendingEdits(api: AxiosInstance, queryClient: QueryClient): Promise<void> {
   for (let edit = getNextEdit(); edit; edit = getNextEdit()) {
     await sendEdit(api, queryClient, edit);

@@ -12,10 +12,7 @@ export class ClipRejectedError extends Error {
   }
 }
 
-/**
- * Returns the code of an error that is final for the clip, or undefined when the upload should be retried.
- * A response with no problem code, such as a captive portal's, is not from the API and so is never final.
- */
+/** Returns the code of an error that is final for the clip, or undefined when the upload should be retried. */
 export function getRejectionCode(error: unknown): string | undefined {
   if (error instanceof ClipRejectedError) return error.code;
   return error instanceof ApiError && !isRetryableError(error) ? error.code : undefined;
