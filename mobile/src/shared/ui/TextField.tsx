@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactElement, type Ref } from "react";
-import { AccessibilityInfo, TextInput, View, type TextInputProps } from "react-native";
+import { useState, type ReactElement, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+import { useAnnouncement } from "../accessibility";
 import { createThemedStyles, radius, spacing, typography, useTheme } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -16,10 +17,7 @@ export function TextField({ label, error, isLabelHidden, icon, style, ...inputPr
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
