@@ -85,10 +85,10 @@ def distort_geometry(
     return images
 
 
-def distort_colour(images: Tensor) -> Tensor:
+def distort_color(images: Tensor) -> Tensor:
     """Varies saturation and the tone curve, which auto-contrast does not cancel."""
-    grey = images.mean(dim=1, keepdim=True)
-    images = grey.lerp(images, sample_uniform(images, 0.7, 1.2)).clamp_(0, 1)
+    gray = images.mean(dim=1, keepdim=True)
+    images = gray.lerp(images, sample_uniform(images, 0.7, 1.2)).clamp_(0, 1)
     curvature = sample_uniform(images, -0.4, 0.4) + sample_uniform(images, -0.1, 0.1, channels=3)
     return images.lerp_(images * images, curvature)
 
@@ -102,7 +102,7 @@ def blur_images(images: Tensor) -> Tensor:
 
 
 def dim_images(images: Tensor) -> Tensor:
-    """Applies low exposure, a warm colour cast and sensor noise."""
+    """Applies low exposure, a warm color cast and sensor noise."""
     warm_attenuation = images.new_tensor([0, 0.2, 0.5]).view(1, 3, 1, 1)
     gain = sample_uniform(images, 0.3, 0.9) * (1 - sample_uniform(images, 0, 1) * warm_attenuation)
     noise = torch.randn_like(images[:1]) * sample_uniform(images, 0, 0.015)
@@ -113,7 +113,7 @@ def augment_batch(
     photos: Tensor, is_cutout: Tensor, background_photos: Tensor, size: int
 ) -> Tensor:
     """Maps uint8 `photos` to float images in [0, 1] of `size` by `size` pixels."""
-    images = distort_colour(distort_geometry(photos, is_cutout, background_photos, size))
+    images = distort_color(distort_geometry(photos, is_cutout, background_photos, size))
     images[0::10] = blur_images(images[0::10])
     images[1::10] = blur_images(images[1::10])
     images[0::7] = dim_images(images[0::7])

@@ -10,7 +10,7 @@ MIN_DYNAMIC_RANGE = 0.1
 def apply_auto_contrast(images: Tensor) -> Tensor:
     """Scales each channel's brightest region to 1, then the darkest value to 0.
 
-    This cancels exposure and the colour of the light. It is part of the graph so that
+    This cancels exposure and the color of the light. It is part of the graph so that
     training and the server cannot differ.
     """
     regions = functional.avg_pool2d(images, 4).contiguous()
@@ -55,7 +55,7 @@ class DishClassifier(nn.Module):
             create_convolution(208, EMBEDDING_SIZE, kernel_size=1),
         )
         self.head = nn.Sequential(nn.Dropout(0.2), nn.Linear(EMBEDDING_SIZE, label_count))
-        # Centred features make the cosine similarity of unrelated photos close to 0.
+        # Centered features make the cosine similarity of unrelated photos close to 0.
         self.embedding_norm = nn.BatchNorm1d(EMBEDDING_SIZE, affine=False)
 
     def forward(self, images: Tensor) -> tuple[Tensor, Tensor]:

@@ -14,6 +14,6 @@ def get_image_size(progress: float) -> int:
         return 64
     if progress < 0.5:
         return 80
-    if progress < 0.75:
+    if progress < 0.8:
         return 96
     return 112

@@ -59,7 +59,7 @@ describe("the bundled model on generated frames", () => {
     [255, 255, 255],
     [200, 120, 50],
     [200, 40, 30],
-  ])("returns no_match for the uniform colour %i, %i, %i", async (...rgb) => {
+  ])("returns no_match for the uniform color %i, %i, %i", async (...rgb) => {
     expect((await checkFrames(Array(3).fill(createUniformFrame(rgb)), "tomato-soup")).verdict).toBe("no_match");
   });
 

@@ -5,7 +5,7 @@ import { createCrops } from "./crops";
 import { computeFoodProbability, createDishProfile, EMPTY_PLATE_LABEL, scoreDish, type DishScore } from "./dishScores";
 import { selectBestFrames, type FrameDefect } from "./frameQuality";
 import { createInferenceSession, runModel } from "./inference";
-import { readLabelledDishes, readModelMetadata, type ClassifierOptions } from "./modelFiles";
+import { readLabeledDishes, readModelMetadata, type ClassifierOptions } from "./modelFiles";
 import { averageVectors, computeSoftmax, normalizeVector } from "./vectorMath";
 
 /** The model's output for one clip. It does not depend on the planned dish or on the calibration. */
@@ -27,7 +27,7 @@ export async function createClipAnalyzer({
   catalogDirectory,
 }: ClassifierOptions): Promise<ClipAnalyzer> {
   const { modelId, imageSize, labels } = await readModelMetadata(modelsDirectory);
-  const profiles = (await readLabelledDishes(catalogDirectory)).map(dish => createDishProfile(dish, labels));
+  const profiles = (await readLabeledDishes(catalogDirectory)).map(dish => createDishProfile(dish, labels));
   const emptyPlateIndex = labels.findIndex(label => label.name === EMPTY_PLATE_LABEL);
   const session = await createInferenceSession(modelsDirectory);
 

@@ -1,38 +1,32 @@
 import sharp from "sharp";
 import type { Frame } from "../../../shared/video/frame";
 
-export interface CropSpec {
-  /** The crop's side as a fraction of the frame's short side. */
+interface CropSpec {
+  /** The crop's side relative to the frame's short side. Above 1, it extends along the long side only. */
   scale: number;
-  isMirrored: boolean;
+  isMirrored?: boolean;
 }
 
-/** Each frame gets a wide crop and a tight one, for a distant plate. Varying them by frame averages out errors. */
+/** Each frame gets a wide crop, and a tight one for a distant plate. Varying them by frame averages out errors. */
 const CROP_SPECS_BY_FRAME: CropSpec[][] = [
-  [
-    { scale: 1, isMirrored: false },
-    { scale: 0.6, isMirrored: true },
-  ],
-  [
-    { scale: 1, isMirrored: true },
-    { scale: 0.7, isMirrored: false },
-  ],
-  [
-    { scale: 0.85, isMirrored: false },
-    { scale: 0.5, isMirrored: false },
-  ],
+  [{ scale: 1 }, { scale: 0.6, isMirrored: true }],
+  [{ scale: 1.35, isMirrored: true }, { scale: 0.75 }],
+  [{ scale: 0.9, isMirrored: true }, { scale: 0.55 }],
 ];
 
-/** Returns a centred square of `frame` as packed 8-bit RGB, `size` pixels a side. */
-export function cropFrame(
-  { data, width, height }: Frame,
-  { scale, isMirrored }: CropSpec,
-  size: number,
-): Promise<Buffer> {
-  const side = Math.ceil(Math.min(width, height) * scale);
-  return sharp(data, { raw: { width, height, channels: 3 } })
-    .extract({ left: Math.floor((width - side) / 2), top: Math.floor((height - side) / 2), width: side, height: side })
-    .resize(size, size, { kernel: "cubic" })
+/** Returns a centered crop of `frame` as packed 8-bit RGB, resized to `size` by `size` pixels. */
+export function cropFrame(frame: Frame, { scale, isMirrored = false }: CropSpec, size: number): Promise<Buffer> {
+  const side = Math.ceil(Math.min(frame.width, frame.height) * scale);
+  const width = Math.min(frame.width, side);
+  const height = Math.min(frame.height, side);
+  return sharp(frame.data, { raw: { width: frame.width, height: frame.height, channels: 3 } })
+    .extract({
+      left: Math.floor((frame.width - width) / 2),
+      top: Math.floor((frame.height - height) / 2),
+      width,
+      height,
+    })
+    .resize(size, size, { kernel: "cubic", fit: "fill" })
     .flop(isMirrored)
     .raw()
     .toBuffer();

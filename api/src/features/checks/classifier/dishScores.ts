@@ -1,4 +1,4 @@
-import type { LabelledDish, ModelLabel } from "./modelFiles";
+import type { LabeledDish, ModelLabel } from "./modelFiles";
 import { computeDotProduct, sumValues } from "./vectorMath";
 
 export const EMPTY_PLATE_LABEL = "empty-plate";
@@ -6,7 +6,7 @@ const SIMILAR_LABEL_WEIGHT = 0.25;
 const FOOD_EVIDENCE_WEIGHT = 2;
 
 export interface DishProfile {
-  dish: LabelledDish;
+  dish: LabeledDish;
   /** How much each model label counts as this dish, from 0 to 1. */
   labelWeights: number[];
   /** The probability that the model gives the dish before it sees an image. */
@@ -14,7 +14,7 @@ export interface DishProfile {
 }
 
 export interface DishScore {
-  dish: LabelledDish;
+  dish: LabeledDish;
   probability: number;
   /** An uncalibrated log-likelihood ratio of this dish against any other image. */
   score: number;
@@ -28,12 +28,12 @@ export function computeFoodProbability(probabilities: number[], labels: ModelLab
   return sumValues(probabilities.filter((_, index) => isMealLabel(labels[index]!)));
 }
 
-function getLabelWeight(dish: LabelledDish, { name }: ModelLabel): number {
+function getLabelWeight(dish: LabeledDish, { name }: ModelLabel): number {
   if (dish.labels.includes(name)) return 1;
   return dish.similarLabels.includes(name) ? SIMILAR_LABEL_WEIGHT : 0;
 }
 
-export function createDishProfile(dish: LabelledDish, labels: ModelLabel[]): DishProfile {
+export function createDishProfile(dish: LabeledDish, labels: ModelLabel[]): DishProfile {
   const unknownLabel = [...dish.labels, ...dish.similarLabels].find(name => !labels.some(label => label.name === name));
   if (unknownLabel)
     throw new Error(`Dish "${dish.id}" lists label "${unknownLabel}", which the model does not output.`);

@@ -1,11 +1,10 @@
 import type { Frame } from "../../../shared/video/frame";
 import { cropFrame } from "./crops";
-import { computeDotProduct, computeMean } from "./vectorMath";
 
 const SAMPLE_SIZE = 96;
-const HIGHLIGHT_QUANTILE = 0.98;
-const MIN_HIGHLIGHT_LUMA = 32;
-const MIN_SHARPNESS = 0.12;
+const MIN_BRIGHT_FRACTION = 0.02;
+const MIN_BRIGHT_LUMA = 32;
+const MIN_SHARPNESS = 0.15;
 
 export type FrameDefect = "too_dark" | "too_blurred";
 
@@ -16,37 +15,37 @@ export interface FrameSelection {
 }
 
 function convertToLuma(rgb: Buffer): Uint8Array {
-  return new Uint8Array(rgb.length / 3).map(
-    (_, index) => 0.299 * rgb[index * 3]! + 0.587 * rgb[index * 3 + 1]! + 0.114 * rgb[index * 3 + 2]!,
-  );
+  const luma = new Uint8Array(rgb.length / 3);
+  for (let index = 0; index < luma.length; index++) {
+    luma[index] = 0.299 * rgb[index * 3]! + 0.587 * rgb[index * 3 + 1]! + 0.114 * rgb[index * 3 + 2]!;
+  }
+  return luma;
 }
 
-function computeStandardDeviation(values: number[]): number {
-  const mean = computeMean(values);
-  const deviations = values.map(value => value - mean);
-  return Math.sqrt(computeDotProduct(deviations, deviations) / values.length);
+function measureBrightFraction(luma: Uint8Array): number {
+  return luma.reduce((count, value) => count + Number(value >= MIN_BRIGHT_LUMA), 0) / luma.length;
 }
 
 /** Edge strength relative to contrast, so that exposure does not affect it. A uniform frame gives 1. */
 function measureSharpness(luma: Uint8Array): number {
-  const centres: number[] = [];
-  const laplacians: number[] = [];
+  const meanLuma = luma.reduce((total, value) => total + value, 0) / luma.length;
+  // Both sums start at one gray level per pixel, which avoids a division by zero.
+  let edgeEnergy = luma.length;
+  let contrastEnergy = luma.length;
   for (let row = 1; row < SAMPLE_SIZE - 1; row++) {
     for (let column = 1; column < SAMPLE_SIZE - 1; column++) {
       const index = row * SAMPLE_SIZE + column;
-      const neighbourSum =
-        luma[index - 1]! + luma[index + 1]! + luma[index - SAMPLE_SIZE]! + luma[index + SAMPLE_SIZE]!;
-      centres.push(luma[index]!);
-      laplacians.push(neighbourSum - 4 * luma[index]!);
+      const neighborSum = luma[index - 1]! + luma[index + 1]! + luma[index - SAMPLE_SIZE]! + luma[index + SAMPLE_SIZE]!;
+      edgeEnergy += (neighborSum - 4 * luma[index]!) ** 2;
+      contrastEnergy += (luma[index]! - meanLuma) ** 2;
     }
   }
-  return (computeStandardDeviation(laplacians) + 1) / (computeStandardDeviation(centres) + 1);
+  return Math.sqrt(edgeEnergy / contrastEnergy);
 }
 
 async function detectFrameDefect(frame: Frame): Promise<FrameDefect | null> {
   const luma = convertToLuma(await cropFrame(frame, { scale: 1, isMirrored: false }, SAMPLE_SIZE));
-  const highlightLuma = luma.toSorted()[Math.floor(luma.length * HIGHLIGHT_QUANTILE)]!;
-  if (highlightLuma < MIN_HIGHLIGHT_LUMA) return "too_dark";
+  if (measureBrightFraction(luma) < MIN_BRIGHT_FRACTION) return "too_dark";
   return measureSharpness(luma) < MIN_SHARPNESS ? "too_blurred" : null;
 }
 

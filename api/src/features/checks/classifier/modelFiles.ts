@@ -34,7 +34,7 @@ export type Calibration = z.infer<typeof calibrationSchema>;
 
 const dishLabelsSchema = z.object({ labels: z.array(z.string()).min(1), similarLabels: z.array(z.string()) });
 const catalogDishSchema = z.object({ id: z.string(), name: z.string() });
-export type LabelledDish = z.infer<typeof catalogDishSchema> & z.infer<typeof dishLabelsSchema>;
+export type LabeledDish = z.infer<typeof catalogDishSchema> & z.infer<typeof dishLabelsSchema>;
 
 async function readJsonFile<T>(directory: string, fileName: string, schema: z.ZodType<T>): Promise<T> {
   const filePath = path.join(directory, fileName);
@@ -58,7 +58,7 @@ export async function readCalibration(modelsDirectory: string): Promise<Calibrat
   return calibration;
 }
 
-export async function readLabelledDishes(catalogDirectory: string): Promise<LabelledDish[]> {
+export async function readLabeledDishes(catalogDirectory: string): Promise<LabeledDish[]> {
   const dishes = await readJsonFile(catalogDirectory, "dishes.json", z.array(catalogDishSchema));
   const labelsByDishId = await readJsonFile(
     catalogDirectory,

@@ -2,10 +2,6 @@ export function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
-export function computeMean(values: number[]): number {
-  return sumValues(values) / values.length;
-}
-
 export function computeDotProduct(left: number[], right: number[]): number {
   return left.reduce((total, value, index) => total + value * right[index]!, 0);
 }
