@@ -267,7 +267,7 @@ describe("report queue", () => {
   });
 });
 
-describe("axe in both colour schemes", () => {
+describe("axe in both color schemes", () => {
   it("finds no violation on the sign-in page", async () => {
     expect(await listAxeViolations(await openConsole(browser, backend))).toEqual([]);
   });

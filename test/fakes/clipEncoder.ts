@@ -18,7 +18,7 @@ const AUDIO_SAMPLE_RATE = 48_000;
 registerMediabunnyServer({ hardwareContext: null });
 
 export interface ClipOptions {
-  /** An image file's path or content, shown in every frame. The default is a plain colour. */
+  /** An image file's path or content, shown in every frame. The default is a plain color. */
   image?: string | Buffer;
   /** Returns each upright frame, in place of `image`. It is resized to cover `width` and `height`. */
   renderFrame?: (frameIndex: number) => Sharp | Promise<Sharp>;
@@ -63,7 +63,7 @@ async function writeSilence(source: AudioSampleSource, durationMs: number): Prom
 
 async function renderStoredPixels(frame: Sharp, width: number, height: number, rotation: Rotation) {
   // A sharp pipeline applies only its last resize and rotate, so the caller's pipeline is finished first.
-  const { data, info } = await frame.toColourspace("srgb").raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await frame.toColorspace("srgb").raw().toBuffer({ resolveWithObject: true });
   return sharp(data, { raw: { width: info.width, height: info.height, channels: info.channels } })
     .rotate(-rotation)
     .resize(rotation % 180 === 0 ? { width, height } : { width: height, height: width })

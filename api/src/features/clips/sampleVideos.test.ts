@@ -72,7 +72,7 @@ describe.skipIf(!videoDirectory)("real recordings (requires SAMPLE_MEDIA_DIR)", 
       expect(frames[0].width / frames[0].height).toBeCloseTo(expected.aspectRatio);
     });
 
-    it("keeps the mean colour of the first frame within 4 levels", async () => {
+    it("keeps the mean color of the first frame within 4 levels", async () => {
       const meanLevels = await getMeanLevels(frames[0].data, frames[0].width, frames[0].height);
 
       const differences = meanLevels.map((level, channel) => Math.abs(level - expected.meanLevels[channel]));

@@ -3,20 +3,20 @@ import { describe, expect, it } from "vitest";
 import { encodeClip } from "../../../../test/fakes/clipEncoder";
 import { extractFrames } from "./extractFrames";
 
-const GREY_LEVELS_PER_FRAME = 8;
+const GRAY_LEVELS_PER_FRAME = 8;
 
 function createPlainImage(background, width = 64, height = 64) {
   return sharp({ create: { width, height, channels: 3, background } });
 }
 
-// Encodes a frame's index as its grey level.
+// Encodes a frame's index as its gray level.
 function renderIndexedFrame(frameIndex) {
-  const level = frameIndex * GREY_LEVELS_PER_FRAME;
+  const level = frameIndex * GRAY_LEVELS_PER_FRAME;
   return createPlainImage({ r: level, g: level, b: level });
 }
 
 function readFrameIndex(frame) {
-  return Math.round(frame.data[0] / GREY_LEVELS_PER_FRAME);
+  return Math.round(frame.data[0] / GRAY_LEVELS_PER_FRAME);
 }
 
 describe("extractFrames", () => {
@@ -56,7 +56,7 @@ describe("extractFrames", () => {
     expect([frame.width, frame.height, isTopLeftWhite]).toEqual([64, 128, true]);
   });
 
-  it.each(["avc", "hevc", "vp9"])("preserves the colour of %s video within 3 levels", async codec => {
+  it.each(["avc", "hevc", "vp9"])("preserves the color of %s video within 3 levels", async codec => {
     const expectedLevels = [200, 60, 30];
     const image = await createPlainImage(`rgb(${expectedLevels})`).png().toBuffer();
 

@@ -5,7 +5,7 @@ import sharp from "sharp";
 import type { Frame } from "./frame";
 
 // libswscale resizes and converts in one pass. A full-size RGB copy resized by sharp takes ten times as long,
-// and sample.transform() shifts colours.
+// and sample.transform() shifts colors.
 async function convertToRgb(sample: VideoSample, width: number, height: number): Promise<Buffer> {
   const source = new AvFrame();
   const destination = new AvFrame();

@@ -81,5 +81,5 @@ export const darkTheme: Theme = {
   },
 };
 
-/** Colours of controls drawn over live video, which are the same in both themes. */
+/** Colors of controls drawn over live video, which are the same in both themes. */
 export const cameraColors = { background: gray[1000], control: `${gray[1000]}99`, foreground: gray[0] } as const;

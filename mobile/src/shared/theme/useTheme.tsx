@@ -4,7 +4,7 @@ import { darkTheme, lightTheme, type Theme } from "./themes";
 
 const ThemeOverrideContext = createContext<Theme | undefined>(undefined);
 
-/** Applies the dark theme to its children, whatever the system's colour scheme. */
+/** Applies the dark theme to its children, whatever the system's color scheme. */
 export function DarkThemeScope({ children }: PropsWithChildren): ReactElement {
   return <ThemeOverrideContext value={darkTheme}>{children}</ThemeOverrideContext>;
 }
