@@ -1,4 +1,4 @@
-// Usage: npx tsx art/main.ts [dishId...]
+// Usage: npm run art -- [dishId...]
 // Without arguments, renders every dish picture and the mobile app's assets.
 import { mkdir } from "node:fs/promises";
 import path from "node:path";

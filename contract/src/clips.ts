@@ -18,7 +18,6 @@ export const clipUploadFieldsSchema = z.object({
 export type ClipUploadFields = z.infer<typeof clipUploadFieldsSchema>;
 
 export const clipUploadResponseSchema = z.object({ clipId: z.uuid() });
-export type ClipUploadResponse = z.infer<typeof clipUploadResponseSchema>;
 
 export function isClipDurationAccepted(durationMs: number): boolean {
   return durationMs >= MIN_CLIP_DURATION_MS && durationMs <= MAX_CLIP_DURATION_MS;

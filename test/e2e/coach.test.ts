@@ -26,7 +26,7 @@ it("replies with the planned dish", async () => {
   await expect(getVisibleText(page, /Coming up for \w+: Ramen/)).toBeInViewport();
 });
 
-it("opens Paywall for message 11 and restores the draft (acceptance check 11)", async () => {
+it("opens Paywall for message 11 and restores the draft", async () => {
   const user = await createApiUser(backend);
   for (let index = 0; index < FREE_DAILY_COACH_MESSAGES; index++)
     await user.client.post("/coach/messages", { text: "hi" });
@@ -39,7 +39,7 @@ it("opens Paywall for message 11 and restores the draft (acceptance check 11)", 
   await expect(page.getByLabel("Message Fen")).toHaveValue("one more");
 });
 
-it("creates an open report from a long press (acceptance check 12)", async () => {
+it("creates an open report from a long press", async () => {
   const user = await createApiUser(backend);
   const reviewer = await createApiUser(backend, TEST_LOGINS.reviewer);
   const { data: reply } = await user.client.post("/coach/messages", { text: "hi" });

@@ -177,7 +177,7 @@ describe("failed request", () => {
   });
 });
 
-describe("free limit (acceptance check 11)", () => {
+describe("free limit", () => {
   beforeEach(() => addExchanges(10));
 
   it("opens Paywall on a 429", async () => {
@@ -198,7 +198,7 @@ describe("free limit (acceptance check 11)", () => {
   });
 });
 
-describe("reporting (acceptance check 12)", () => {
+describe("reporting", () => {
   let reply;
 
   function longPressReply() {

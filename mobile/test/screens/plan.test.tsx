@@ -38,7 +38,7 @@ describe("Plan", () => {
     expect(screen.getByLabelText("Yesterday, Dinner: choose dish")).toBeOnTheScreen();
   });
 
-  it("shows three selected dishes on Today as planned cards with kcal (acceptance 2)", async () => {
+  it("shows three selected dishes on Today as planned cards with kcal", async () => {
     await renderApp();
     await pressButton("Plan today's meals");
     await planDish("Today, Breakfast", "Oatmeal");

@@ -14,7 +14,7 @@ beforeEach(() => {
   addMeals(YESTERDAY, ["done", "done", "done"]);
 });
 
-it("increments both streaks when the third check of today passes (acceptance check 8)", async () => {
+it("increments both streaks when the third check of today passes", async () => {
   const meals = addMeals(TODAY, ["checking", "checking", "checking"]);
   await renderApp({ url: "/streak" });
   expect(screen.getByLabelText("Current streak: 1 day")).toBeOnTheScreen();
@@ -40,7 +40,7 @@ describe.each([true, false])("with two done meals and isOnline=%s", isOnline => 
     expect(screen.getByLabelText("Current streak: 1 day")).toBeOnTheScreen();
   });
 
-  it("marks the day missed and resets the streak at 03:00 (acceptance check 9)", async () => {
+  it("marks the day missed and resets the streak at 03:00", async () => {
     await setCurrentTime("2027-01-14T03:00:05Z");
 
     expect(screen.getByLabelText("Wednesday, January 13: Missed, 2 of 3 meals done")).toHaveTextContent(/2\/3/);

@@ -21,7 +21,7 @@ function addMeals(date, statuses) {
 }
 
 describe("Today", () => {
-  it("renders the empty state without a plan (acceptance 1)", async () => {
+  it("renders the empty state without a plan", async () => {
     await renderApp();
     expect(screen.getByText("Nothing planned yet")).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Plan today's meals" })).toBeOnTheScreen();
