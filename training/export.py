@@ -9,6 +9,7 @@ import onnx_ir.passes.common
 import torch
 
 from network import DishClassifier
+from schedule import FINAL_IMAGE_SIZE
 
 MAX_MODEL_BYTES = 15_000_000
 
@@ -17,19 +18,13 @@ def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("checkpoint_path", type=Path)
     parser.add_argument("output_directory", type=Path)
-    parser.add_argument(
-        "--image-size",
-        type=int,
-        default=128,
-        help="input size in pixels; above the last training size because training crops zoom in",
-    )
     return parser.parse_args()
 
 
-def serialize_model(model: DishClassifier, image_size: int) -> bytes:
+def serialize_model(model: DishClassifier) -> bytes:
     program = torch.onnx.export(
         model.eval(),
-        (torch.rand(2, 3, image_size, image_size),),
+        (torch.rand(2, 3, FINAL_IMAGE_SIZE, FINAL_IMAGE_SIZE),),
         input_names=["images"],
         output_names=["logits", "embedding"],
         dynamic_shapes=({0: "batch"},),
@@ -49,10 +44,10 @@ def main() -> None:
     checkpoint = torch.load(arguments.checkpoint_path, map_location="cpu")
     model = DishClassifier(len(checkpoint["labels"]))
     model.load_state_dict(checkpoint["model"])
-    model_bytes = serialize_model(model, arguments.image_size)
+    model_bytes = serialize_model(model)
     metadata = {
         "modelId": hashlib.sha256(model_bytes).hexdigest()[:16],
-        "imageSize": arguments.image_size,
+        "imageSize": FINAL_IMAGE_SIZE,
         "labels": [
             {"name": name, "photoCount": count}
             for name, count in zip(checkpoint["labels"], checkpoint["photo_counts"], strict=True)

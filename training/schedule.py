@@ -2,6 +2,7 @@
 
 WARMUP_FRACTION = 0.005
 DECAY_FRACTION = 0.7
+FINAL_IMAGE_SIZE = 112
 
 
 def get_learning_rate_scale(progress: float) -> float:
@@ -16,4 +17,4 @@ def get_image_size(progress: float) -> int:
         return 80
     if progress < 0.8:
         return 96
-    return 112
+    return FINAL_IMAGE_SIZE

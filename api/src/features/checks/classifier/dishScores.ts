@@ -3,7 +3,9 @@ import { computeDotProduct, sumValues } from "./vectorMath";
 
 export const EMPTY_PLATE_LABEL = "empty-plate";
 const SIMILAR_LABEL_WEIGHT = 0.25;
-const FOOD_EVIDENCE_WEIGHT = 2;
+const FOOD_EVIDENCE_WEIGHT = 5;
+const SUFFICIENT_PHOTO_COUNT = 600;
+const UNDERREPRESENTATION_WEIGHT = 0.2;
 
 export interface DishProfile {
   dish: LabeledDish;
@@ -11,6 +13,8 @@ export interface DishProfile {
   labelWeights: number[];
   /** The probability that the model gives the dish before it sees an image. */
   prior: number;
+  /** Positive for a dish with few training photos, which the model recognizes less reliably. */
+  scoreOffset: number;
 }
 
 export interface DishScore {
@@ -41,11 +45,15 @@ export function createDishProfile(dish: LabeledDish, labels: ModelLabel[]): Dish
   const labelWeights = labels.map(label => getLabelWeight(dish, label));
   // Training samples each label in proportion to the square root of its photo count.
   const samplingWeights = labels.map(label => Math.sqrt(label.photoCount));
-  return { dish, labelWeights, prior: computeDotProduct(labelWeights, samplingWeights) / sumValues(samplingWeights) };
+  const prior = computeDotProduct(labelWeights, samplingWeights) / sumValues(samplingWeights);
+  const photoCount = sumValues(labels.filter(label => dish.labels.includes(label.name)).map(label => label.photoCount));
+  const scoreOffset = UNDERREPRESENTATION_WEIGHT * Math.max(0, Math.log(SUFFICIENT_PHOTO_COUNT / photoCount));
+  return { dish, labelWeights, prior, scoreOffset };
 }
 
 export function scoreDish(profile: DishProfile, probabilities: number[], foodProbability: number): DishScore {
   const probability = computeDotProduct(profile.labelWeights, probabilities);
-  const score = Math.log(probability / profile.prior) + FOOD_EVIDENCE_WEIGHT * Math.log(foodProbability);
+  const score =
+    Math.log(probability / profile.prior) + FOOD_EVIDENCE_WEIGHT * Math.log(foodProbability) + profile.scoreOffset;
   return { dish: profile.dish, probability, score };
 }

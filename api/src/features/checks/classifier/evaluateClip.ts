@@ -7,7 +7,6 @@ import type { DishScore } from "./dishScores";
 import type { Calibration } from "./modelFiles";
 
 const MIN_FOOD_PROBABILITY = 0.5;
-const MIN_FOOD_PROBABILITY_FOR_REFERENCES = 0.8;
 const MIN_PROBABILITY_TO_NAME_DISH = 0.5;
 
 type CheckTarget = Omit<MealCheckInput, "frames">;
@@ -17,10 +16,8 @@ function computeConfidence(analysis: ClipAnalysis, target: CheckTarget, calibrat
   if (!dishScore) throw new Error(`dish.id "${target.dish.id}" is not in the catalog.`);
   if (analysis.defect === "too_dark" || analysis.foodProbability < MIN_FOOD_PROBABILITY) return 0;
 
-  const dishConfidence = computeDishConfidence(dishScore, calibration);
-  if (analysis.foodProbability < MIN_FOOD_PROBABILITY_FOR_REFERENCES) return dishConfidence;
   return Math.max(
-    dishConfidence,
+    computeDishConfidence(dishScore, calibration),
     computeReferenceConfidence(analysis.embedding, target.referenceEmbeddings, calibration),
   );
 }
