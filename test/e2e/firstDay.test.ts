@@ -1,6 +1,14 @@
 import type { Page } from "@playwright/test";
 import { it } from "vitest";
-import { createApiUser, expect, getVisibleText, pressButton, startE2eEnvironment, submitSignInForm } from "./support";
+import {
+  closeDevPanel,
+  createApiUser,
+  expect,
+  getVisibleText,
+  pressButton,
+  startE2eEnvironment,
+  submitSignInForm,
+} from "./support";
 import { submitClip } from "./support/capturePage";
 
 const DISH_NAMES = { Breakfast: "Pancakes", Lunch: "Ramen", Dinner: "Paella" };
@@ -48,7 +56,7 @@ it("records a valid clip from the dev panel's image when the webcam is denied", 
 
   await pressButton(page, "Dev panel");
   await page.getByLabel("Camera image").setInputFiles("api/catalog/pictures/ramen.webp");
-  await pressButton(page, "Close");
+  await closeDevPanel(page);
   await logMeal(page, "Lunch");
 
   await expect(getVisibleText(page, "1/3")).toBeVisible();

@@ -43,8 +43,14 @@ export async function signInOnPage(page: Page, backend: DevBackend, email: strin
   await page.getByRole("tab", { name: "Today" }).waitFor();
 }
 
+/** Waits for the closing animation, during which the panel still traps focus and so cancels a long press. */
+export async function closeDevPanel(page: Page) {
+  await pressButton(page, "Close");
+  await page.getByRole("heading", { name: "Dev panel" }).waitFor({ state: "detached" });
+}
+
 export async function pressDevPanelButton(page: Page, name: string) {
   await pressButton(page, "Dev panel");
   await pressButton(page, name);
-  await pressButton(page, "Close");
+  await closeDevPanel(page);
 }
