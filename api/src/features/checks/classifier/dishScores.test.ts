@@ -25,6 +25,14 @@ describe("createDishProfile", () => {
   it("throws for a label that the model does not output", () => {
     expect(() => createDishProfile({ ...ramen, similarLabels: ["soba"] }, labels)).toThrow('label "soba"');
   });
+
+  it("sets a positive scoreOffset for a dish with few training photos", () => {
+    expect(createDishProfile(ramen, labels.with(0, { name: "ramen", photoCount: 40 })).scoreOffset).toBeGreaterThan(0);
+  });
+
+  it("sets scoreOffset to 0 for a dish with many training photos", () => {
+    expect(createDishProfile(ramen, labels.with(0, { name: "ramen", photoCount: 2000 })).scoreOffset).toBe(0);
+  });
 });
 
 describe("scoreDish", () => {
