@@ -4,7 +4,7 @@ import { mealClips, type ClipRow } from "../clips";
 import type { ClipEmbedding } from "./mealChecker";
 import { clipEmbeddings, mealChecks } from "./models";
 
-const MAX_REFERENCE_COUNT = 5;
+export const MAX_REFERENCE_COUNT = 5;
 
 /** Lists the embeddings of the latest reviewer-approved clips that have the user and the dish of `clip`. */
 export function listReferenceEmbeddings(database: Database, clip: ClipRow): Promise<ClipEmbedding[]> {
